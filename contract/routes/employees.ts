@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { ACCESS, JOBS } from '../access';
+import type { ErrorTable } from '../problem';
+import type { RouteTable } from '../route';
+import {
+  createPageSchema,
+  dateSchema,
+  idSchema,
+  nameSchema,
+  pageInputSchema,
+  percentSchema,
+  phoneSchema,
+  priceSchema,
+} from '../schemas';
+
+export const DEFAULT_ANNUAL_LEAVE_DAYS = 12;
+
+const leaveDaysSchema = z.number().min(0).max(365).multipleOf(0.5);
+
+export const employmentSchema = z.object({
+  branchId: idSchema,
+  job: z.enum(JOBS),
+  title: nameSchema,
+  baseSalaryVnd: priceSchema,
+  hireDate: dateSchema,
+  annualLeaveDays: leaveDaysSchema,
+  serviceCommissionPct: percentSchema,
+  productCommissionPct: percentSchema,
+});
+
+export const employeeSchema = employmentSchema.extend({
+  /** Equal to `userId`. */
+  id: idSchema,
+  userId: idSchema,
+  name: z.string(),
+  phone: z.string().nullable(),
+  avatarUrl: z.string().nullable(),
+  /** The last day of an employment that has ended. */
+  endDate: dateSchema.nullable(),
+});
+export type Employee = z.output<typeof employeeSchema>;
+
+export const employeesErrors = { already_employed: 409 } as const satisfies ErrorTable;
+
+export const employeesRoutes = {
+  listEmployees: {
+    method: 'GET',
+    path: '/employees',
+    summary: "List the staff of the caller's branches",
+    access: ACCESS.manager,
+    input: pageInputSchema.extend({ branchId: idSchema.optional() }),
+    output: createPageSchema(employeeSchema),
+  },
+  createEmployee: {
+    method: 'POST',
+    path: '/employees',
+    summary: 'Employ a person at a branch and grant them the employee role',
+    access: ACCESS.manager,
+    status: 201,
+    input: employmentSchema.extend({
+      phone: phoneSchema,
+      name: nameSchema,
+      annualLeaveDays: leaveDaysSchema.default(DEFAULT_ANNUAL_LEAVE_DAYS),
+      serviceCommissionPct: percentSchema.default(0),
+      productCommissionPct: percentSchema.default(0),
+    }),
+    output: employeeSchema,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,87 @@
+import { UTCDate } from '@date-fns/utc';
+import { addMonths } from 'date-fns/addMonths';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MINUTES = 24 * 60;
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
+
+// Asia/Ho_Chi_Minh is UTC+7 all year, so local time needs no zone database on the phone or the server.
+const LOCAL_OFFSET_MS = 7 * 60 * MINUTE_MS;
+
+/** A Date, an ISO 8601 string or epoch milliseconds. */
+export type Instant = Date | string | number;
+
+export function toEpochMs(instant: Instant): number {
+  return new Date(instant).getTime();
+}
+
+export function addMinutes(instant: Instant, minutes: number): Date {
+  return new Date(toEpochMs(instant) + minutes * MINUTE_MS);
+}
+
+/** Adds calendar months in Vietnam's zone; the 31st becomes the last day of a shorter month. */
+export function addLocalMonths(instant: Instant, months: number): Date {
+  const localTime = new UTCDate(toEpochMs(instant) + LOCAL_OFFSET_MS);
+  return new Date(addMonths(localTime, months).getTime() - LOCAL_OFFSET_MS);
+}
+
+function toLocalIsoString(instant: Instant): string {
+  return new Date(toEpochMs(instant) + LOCAL_OFFSET_MS).toISOString();
+}
+
+/** `YYYY-MM-DD` in Vietnam. */
+export function toLocalDate(instant: Instant): string {
+  return toLocalIsoString(instant).slice(0, 10);
+}
+
+/** `YYYY-MM` in Vietnam. */
+export function toLocalMonth(instant: Instant): string {
+  return toLocalIsoString(instant).slice(0, 7);
+}
+
+/** `HH:mm` in Vietnam. */
+export function toLocalTime(instant: Instant): string {
+  return toLocalIsoString(instant).slice(11, 16);
+}
+
+export function toMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** The instant at which clocks in Vietnam show `time` on `date`. */
+export function toInstant(date: string, time = '00:00'): Date {
+  return new Date(Date.parse(date) - LOCAL_OFFSET_MS + toMinuteOfDay(time) * MINUTE_MS);
+}
+
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Every date from `firstDate` to `lastDate`, both included. */
+export function listDates(firstDate: string, lastDate: string): string[] {
+  const dayCount = (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS + 1;
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+}
+
+/** 0 is Sunday and 6 is Saturday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function shiftMonth(month: string, months: number): string {
+  return toLocalMonth(addLocalMonths(toInstant(`${month}-01`), months));
+}
+
+export function getMonthBounds(month: string): { firstDate: string; lastDate: string } {
+  return { firstDate: `${month}-01`, lastDate: addDays(`${shiftMonth(month, 1)}-01`, -1) };
+}
+
+/** `2027-03-02` as `02/03/2027`, and the month `2027-03` as `03/2027`, in both languages. */
+export function formatDate(date: string): string {
+  return date.split('-').reverse().join('/');
+}
+
+/** `09:00, 02/03/2027` in both languages. */
+export function formatDateTime(instant: Instant): string {
+  return `${toLocalTime(instant)}, ${formatDate(toLocalDate(instant))}`;
+}

@@ -1,0 +1,33 @@
+const TIMEOUT_MS = 8_000;
+
+export interface SmsMessage {
+  /** E.164. */
+  to: string;
+  text: string;
+}
+
+export interface SmsSender {
+  sendSms(message: SmsMessage): Promise<void>;
+}
+
+export function createSmsGateway(gateway: { url: string; token?: string; bodyTemplate: string }): SmsSender {
+  return {
+    async sendSms(message) {
+      // Placeholders stand inside JSON strings, so each value is escaped without its quotes.
+      const body = gateway.bodyTemplate.replace(/\{\{(to|text)\}\}/g, (_, field: keyof SmsMessage) =>
+        JSON.stringify(message[field]).slice(1, -1),
+      );
+      const response = await fetch(gateway.url, {
+        method: 'POST',
+        headers: {
+          'Content-Type': 'application/json',
+          ...(gateway.token && { Authorization: `Bearer ${gateway.token}` }),
+        },
+        body,
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      });
+      await response.body?.cancel();
+      if (!response.ok) throw new Error(`SMS gateway answered with status ${response.status}`);
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import pg from 'pg';
+import type { Topic } from '@/contract/topics';
+import { Db } from './queries';
+import { sql } from './sql';
+
+export type { Db };
+export type Clock = () => Date;
+
+/** Whose open screens a change concerns: named users, the staff and owners of a branch, or everyone. */
+export interface Audience {
+  userIds?: readonly string[];
+  branchId?: string;
+  /** The staff and owners of every branch. */
+  allBranches?: true;
+  everyone?: true;
+}
+export type Change = Audience & { topics: readonly Topic[] };
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPTS = 3;
+
+export class Transaction extends Db {
+  readonly changes: Change[] = [];
+  private readonly finalSteps: { lockKey: string; run: () => Promise<unknown> }[] = [];
+
+  /** Refreshes the audience's open screens once the transaction commits. */
+  markStale(topics: readonly Topic[], audience: Audience): void {
+    this.changes.push({ topics, ...audience });
+  }
+
+  /** Takes an advisory lock until the transaction ends. */
+  async acquireLock(key: string, mode: 'exclusive' | 'shared' = 'exclusive'): Promise<void> {
+    await this.execute(
+      mode === 'shared'
+        ? sql`select pg_advisory_xact_lock_shared(hashtextextended(${key}, 0))`
+        : sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+    );
+  }
+
+  /** Defers a write to a contended row, so its lock is held briefly. Steps run in `lockKey` order. */
+  deferUntilCommit(lockKey: string, run: () => Promise<unknown>): void {
+    this.finalSteps.push({ lockKey, run });
+  }
+
+  async commit(): Promise<void> {
+    this.finalSteps.sort((first, second) => first.lockKey.localeCompare(second.lockKey));
+    for (const step of this.finalSteps) await step.run();
+    await this.execute(sql`commit`);
+  }
+}
+
+export class Database {
+  constructor(
+    readonly pool: pg.Pool,
+    private readonly clock: Clock,
+    private readonly publishChanges: (changes: Change[]) => void,
+  ) {}
+
+  /** Never use the reader inside a transaction: waiting for a second connection hangs a full pool. */
+  getReader(): Db {
+    return new Db(this.pool, this.clock());
+  }
+
+  /** `work` runs again after a deadlock, so it must have no effect outside `tx`. */
+  async runTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    for (let attempt = 1; ; attempt += 1) {
+      try {
+        return await this.attemptTransaction(work);
+      } catch (error) {
+        const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+        if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;
+      }
+    }
+  }
+
+  private async attemptTransaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const client = await this.pool.connect();
+    const tx = new Transaction(client, this.clock());
+    let isConnectionBroken = false;
+    try {
+      await client.query('begin');
+      const result = await work(tx);
+      await tx.commit();
+      this.publishChanges(tx.changes);
+      return result;
+    } catch (error) {
+      tx.close();
+      await client.query('rollback').catch(() => (isConnectionBroken = true));
+      throw error;
+    } finally {
+      tx.close();
+      client.release(isConnectionBroken);
+    }
+  }
+}

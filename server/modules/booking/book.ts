@@ -1,0 +1,39 @@
+import type { ParsedInput } from '@/contract/routes';
+import type { Appointment } from '@/contract/routes/appointments';
+import { applyDiscount } from '@/contract/rules/money';
+import type { Transaction } from '@/server/db/database';
+import { sql } from '@/server/db/sql';
+import type { Scope } from '@/server/http/scope';
+import { getItem } from '../catalog/items';
+import { linkCustomerToBranch } from '../people/branch-customers';
+import { lockActiveUser } from '../people/users';
+import { claimSlot } from './claim-slot';
+import { recordAppointmentEvent } from './events';
+import { getAppointment } from './queries';
+
+export async function bookAppointment(
+  tx: Transaction,
+  scope: Scope,
+  input: ParsedInput<'createAppointment'>,
+): Promise<Appointment> {
+  const { branchId, serviceId, customerId = scope.userId } = input;
+  if (customerId !== scope.userId) scope.requireBranch(branchId);
+  const booker = input.customerId && scope.hasBranch(branchId) ? 'desk' : 'customer';
+
+  await lockActiveUser(tx, customerId);
+  const service = await getItem(tx, 'service', serviceId, branchId);
+  const priceVnd = applyDiscount(service.priceVnd, service.discountPct);
+  const slot = await claimSlot(tx, { ...input, customerId, booker });
+
+  const { id } = await tx.queryRow<{ id: string }>(sql`
+    insert into appointments (customer_id, branch_id, service_id, therapist_id, any_therapist,
+      start_at, end_at, status, status_changed_at, note, price_vnd, created_at)
+    values (${customerId}, ${branchId}, ${serviceId}, ${slot.therapistId}, ${!input.therapistId},
+      ${slot.startAt}, ${slot.endAt}, 'pending', ${tx.now}, ${input.note || null}, ${priceVnd}, ${tx.now})
+    returning id`);
+  await linkCustomerToBranch(tx, customerId, branchId);
+
+  const appointment = await getAppointment(tx, id);
+  await recordAppointmentEvent(tx, { type: 'pending', appointment, byUserId: scope.userId });
+  return appointment;
+}

@@ -1,0 +1,36 @@
+import {
+  type AppointmentStatus,
+  AUTO_CONFIRM_MINUTES,
+  NO_SHOW_MINUTES,
+} from '@/contract/rules/appointment-status';
+import { addMinutes } from '@/contract/rules/time';
+import { type Sql, sql } from '@/server/db/sql';
+import { createRowSweep, type Sweep } from '@/server/jobs/sweep';
+import { lockAppointment } from './queries';
+import { SYSTEM_INITIATOR, transitionAppointment } from './transition';
+
+function createStatusSweep(status: AppointmentStatus, matchDue: (now: Date) => Sql): Sweep {
+  return createRowSweep(
+    (now) => sql`select id from appointments where ${matchDue(now)}`,
+    async (tx, id) => {
+      const appointment = await lockAppointment(tx, id);
+      const isStillDue = await tx.findRow(
+        sql`select 1 from appointments where id = ${id} and ${matchDue(tx.now)}`,
+      );
+      if (isStillDue) await transitionAppointment(tx, appointment, status, SYSTEM_INITIATOR);
+    },
+  );
+}
+
+export const confirmDueAppointments = createStatusSweep(
+  'confirmed',
+  (now) => sql`status = 'pending' and status_changed_at <= ${addMinutes(now, -AUTO_CONFIRM_MINUTES)}`,
+);
+
+// An appointment that the branch could not serve is not the customer's no-show: it stays on the desk's list.
+export const markNoShows = createStatusSweep(
+  'no_show',
+  (now) => sql`
+    status in ('pending', 'confirmed') and checked_in_at is null and not needs_handover
+    and start_at <= ${addMinutes(now, -NO_SHOW_MINUTES)}`,
+);

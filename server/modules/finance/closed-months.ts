@@ -1,0 +1,14 @@
+import type { Transaction } from '@/server/db/database';
+import { sql } from '@/server/db/sql';
+
+/** A posting takes it `shared` and closing a month `exclusive`, so no entry slips in while a month closes. */
+export async function lockMonth(
+  tx: Transaction,
+  branchId: string,
+  month: string,
+  mode: 'shared' | 'exclusive',
+): Promise<{ isClosed: boolean }> {
+  await tx.acquireLock(`finance-month:${branchId}:${month}`, mode);
+  return tx.queryRow(sql`
+    select exists (select 1 from closed_months where branch_id = ${branchId} and month = ${month}) as is_closed`);
+}
