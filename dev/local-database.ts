@@ -1,6 +1,6 @@
-import type pg from 'pg';
 import { createPool } from '@/server/db/pool';
 import { createLogger } from '@/server/logger';
+import type pg from 'pg';
 
 // Linux packages admit the current user on their socket; macOS and Windows installs listen on localhost.
 const LOCAL_SERVER_URL =

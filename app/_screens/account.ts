@@ -1,0 +1,14 @@
+import { ACCESS } from '@/contract/access';
+import type { ScreenTable } from '@/lib/navigation';
+import { EditProfileScreen } from '../account/edit-profile';
+import { ProfileScreen } from '../account/profile';
+
+export interface AccountParams {
+  Account: undefined;
+  EditProfile: undefined;
+}
+
+export const accountScreens: ScreenTable<AccountParams> = {
+  Account: { component: ProfileScreen, path: 'account', access: ACCESS.signedIn },
+  EditProfile: { component: EditProfileScreen, path: 'account/edit', access: ACCESS.signedIn },
+};

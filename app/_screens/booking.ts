@@ -1,0 +1,14 @@
+import { ACCESS } from '@/contract/access';
+import type { ScreenTable } from '@/lib/navigation';
+import { AppointmentScreen } from '../customer/appointment';
+import { AppointmentsScreen } from '../customer/appointments';
+
+export interface BookingParams {
+  Appointments: { period?: 'upcoming' | 'past' } | undefined;
+  Appointment: { id: string };
+}
+
+export const bookingScreens: ScreenTable<BookingParams> = {
+  Appointments: { component: AppointmentsScreen, path: 'appointments', access: ACCESS.signedIn },
+  Appointment: { component: AppointmentScreen, path: 'appointments/:id', access: ACCESS.signedIn },
+};

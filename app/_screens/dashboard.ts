@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/lib/navigation';
+
+export interface DashboardParams {
+  Bookings: { branchId?: string; from?: string; to?: string } | undefined;
+}
+
+export const dashboardScreens: ScreenTable<DashboardParams> = {};

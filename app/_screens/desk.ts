@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/lib/navigation';
+
+export interface DeskParams {
+  FrontDesk: undefined;
+}
+
+export const deskScreens: ScreenTable<DeskParams> = {};

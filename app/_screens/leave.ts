@@ -1,0 +1,8 @@
+import type { ScreenTable } from '@/lib/navigation';
+
+export interface LeaveParams {
+  LeaveRequest: { id: string };
+  Holidays: undefined;
+}
+
+export const leaveScreens: ScreenTable<LeaveParams> = {};

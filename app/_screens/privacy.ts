@@ -1,0 +1,8 @@
+import type { ScreenTable } from '@/lib/navigation';
+
+export interface PrivacyParams {
+  Privacy: undefined;
+  DeleteAccount: undefined;
+}
+
+export const privacyScreens: ScreenTable<PrivacyParams> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/lib/navigation';
+
+export interface SpreadsheetsParams {
+  Import: undefined;
+}
+
+export const spreadsheetsScreens: ScreenTable<SpreadsheetsParams> = {};

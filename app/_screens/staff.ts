@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/lib/navigation';
+
+export interface StaffParams {
+  Employee: { id: string };
+}
+
+export const staffScreens: ScreenTable<StaffParams> = {};

@@ -1,0 +1,24 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Gem from 'lucide-react-native/icons/gem';
+import House from 'lucide-react-native/icons/house';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { RoleTabs, type TabDefinition } from '@/components/shell/RoleTabs';
+import { ProfileScreen } from '../account/profile';
+import { BookScreen } from './book';
+import { HomeScreen } from './home';
+import { PointsScreen } from './points';
+import { ShopScreen } from './shop';
+
+const TABS: TabDefinition[] = [
+  { name: 'Home', icon: House, component: HomeScreen },
+  { name: 'Book', icon: CalendarPlus, component: BookScreen },
+  { name: 'Shop', icon: ShoppingBag, component: ShopScreen },
+  { name: 'Points', icon: Gem, component: PointsScreen },
+  { name: 'Profile', icon: User, component: ProfileScreen },
+];
+
+export function CustomerTabs(): ReactElement {
+  return <RoleTabs tabs={TABS} />;
+}

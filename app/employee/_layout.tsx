@@ -1,0 +1,24 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import User from 'lucide-react-native/icons/user';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { RoleTabs, type TabDefinition } from '@/components/shell/RoleTabs';
+import { ProfileScreen } from '../account/profile';
+import { LeaveScreen } from './leave';
+import { NewsScreen } from './news';
+import { PayScreen } from './pay';
+import { ScheduleScreen } from './schedule';
+
+const TABS: TabDefinition[] = [
+  { name: 'News', icon: Newspaper, component: NewsScreen },
+  { name: 'Schedule', icon: CalendarDays, component: ScheduleScreen },
+  { name: 'Leave', icon: TreePalm, component: LeaveScreen },
+  { name: 'Pay', icon: Wallet, component: PayScreen },
+  { name: 'Profile', icon: User, component: ProfileScreen },
+];
+
+export function EmployeeTabs(): ReactElement {
+  return <RoleTabs tabs={TABS} />;
+}

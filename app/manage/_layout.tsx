@@ -1,0 +1,24 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import IdCard from 'lucide-react-native/icons/id-card';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Package from 'lucide-react-native/icons/package';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { RoleTabs, type TabDefinition } from '@/components/shell/RoleTabs';
+import { CustomersScreen } from './customers';
+import { DashboardScreen } from './dashboard';
+import { FinanceScreen } from './finance';
+import { InventoryScreen } from './inventory';
+import { StaffScreen } from './staff';
+
+const TABS: TabDefinition[] = [
+  { name: 'Dashboard', icon: LayoutDashboard, component: DashboardScreen },
+  { name: 'Customers', icon: Users, component: CustomersScreen },
+  { name: 'Staff', icon: IdCard, component: StaffScreen },
+  { name: 'Inventory', icon: Package, component: InventoryScreen },
+  { name: 'Finance', icon: ChartColumn, component: FinanceScreen },
+];
+
+export function ManageTabs(): ReactElement {
+  return <RoleTabs tabs={TABS} />;
+}

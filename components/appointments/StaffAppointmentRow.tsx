@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getShortName } from '@/components/ui/avatar';
+import { ListRow } from '@/components/ui/list-row';
+import type { Appointment } from '@/contract/routes/appointments';
+import { isAwaitingService } from '@/contract/rules/appointment-status';
+import { toLocalDate, toLocalTime } from '@/contract/rules/time';
+import { formatPersonName, formatShortDate, joinDetails } from '@/lib/format';
+import { AppointmentStatusPill } from './AppointmentStatusPill';
+
+/** An appointment as staff see it. It opens the detail. */
+export function StaffAppointmentRow({
+  appointment,
+  showsDate,
+}: {
+  appointment: Appointment;
+  showsDate?: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, startAt, customerName, serviceName, therapistName, status, checkedInAt } = appointment;
+  return (
+    <ListRow
+      title={joinDetails(toLocalTime(startAt), formatPersonName(customerName))}
+      subtitle={joinDetails(
+        showsDate && formatShortDate(toLocalDate(startAt)),
+        serviceName,
+        getShortName(therapistName),
+        checkedInAt && isAwaitingService(status) && t('booking.events.checked_in'),
+      )}
+      trailing={<AppointmentStatusPill status={status} />}
+      onPress={() => navigation.navigate('Appointment', { id })}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function InboxSync(): null {
+  return null;
+}

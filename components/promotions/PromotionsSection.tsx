@@ -1,0 +1,3 @@
+export function PromotionsSection(): null {
+  return null;
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { type FormSubmission, useFormSubmission } from '@/hooks/useFormSubmission';
+import { useGoBack } from '@/hooks/useGoBack';
+import { Screen } from './screen';
+import { Sheet } from './sheet';
+import { UnsavedChangesGuard } from './unsaved-changes-guard';
+import { WriteButton } from './write-button';
+
+interface FormProps<Input extends FieldValues, Output> extends FormSubmission<Input, Output> {
+  title: string;
+  children: ReactNode;
+}
+
+/** A form as a screen: a pinned submit button, a guard for unsaved input, and back (or `onSaved`) once saved. */
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  children,
+  onSaved,
+  ...submission
+}: FormProps<Input, Output> & { onSaved?(): void }): ReactElement {
+  const goBack = useGoBack();
+  const { hasUnsavedChanges, label, submit } = useFormSubmission(submission, onSaved ?? goBack);
+  return (
+    <Screen
+      title={title}
+      footer={<WriteButton label={label} mutation={submission.mutation} onPress={submit} />}
+    >
+      {children}
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+/** A short form as a sheet, which closes once saved. */
+export function FormSheet<Input extends FieldValues, Output>({
+  title,
+  children,
+  onClose,
+  ...submission
+}: FormProps<Input, Output> & { onClose(): void }): ReactElement {
+  const { hasUnsavedChanges, label, submit } = useFormSubmission(submission, onClose);
+  return (
+    <Sheet title={title} hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
+      {children}
+      <WriteButton label={label} mutation={submission.mutation} onPress={submit} />
+    </Sheet>
+  );
+}

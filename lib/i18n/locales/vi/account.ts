@@ -1,0 +1,47 @@
+import type { Translation } from '../../translation';
+import type en from '../en/account';
+
+export default {
+  signIn: {
+    title: 'Đăng nhập',
+    intro: 'Nhập số điện thoại để nhận mã xác thực qua tin nhắn.',
+    phone: 'Số điện thoại',
+    sendCode: 'Gửi mã',
+    codeTitle: 'Nhập mã xác thực',
+    code: 'Mã xác thực',
+    codeSentTo: 'Mã đã gửi đến {{phone}}.',
+    changePhone: 'Đổi số',
+    resendIn: 'Gửi lại mã sau {{time}}',
+    resend: 'Gửi mã mới',
+    nameTitle: 'Chào mừng đến Senlam',
+    nameIntro: 'Senlam nên gọi bạn là gì?',
+  },
+  name: 'Họ và tên',
+  birthday: 'Ngày sinh',
+  editProfile: 'Sửa hồ sơ',
+  language: 'Ngôn ngữ',
+  switchRole: 'Đổi vai trò',
+  signOut: 'Đăng xuất',
+  signOutTitle: 'Đăng xuất?',
+  signOutDescription: 'Dữ liệu đã lưu và giỏ hàng sẽ bị xóa khỏi thiết bị này.',
+  links: {
+    Appointments: 'Lịch hẹn của tôi',
+    Courses: 'Liệu trình của tôi',
+    Orders: 'Đơn hàng của tôi',
+    Receipts: 'Phiếu thu',
+    Addresses: 'Địa chỉ',
+    NotificationSettings: 'Cài đặt thông báo',
+    Privacy: 'Quyền riêng tư',
+    DeleteAccount: 'Xóa tài khoản',
+  },
+  errors: {
+    wrong_code: 'Mã chưa đúng. Bạn còn {{attemptsLeft}} lần thử.',
+    code_expired: 'Mã này không còn hiệu lực. Hãy lấy mã mới.',
+    country_not_supported: 'Senlam chưa gửi được mã đến số của quốc gia này.',
+    sms_unavailable: 'Chưa gửi được mã. Vui lòng thử lại sau ít phút.',
+    name_required: 'Số điện thoại này chưa có trong hệ thống. Hãy nhập họ tên.',
+    last_admin: 'Không thể gỡ quản trị viên cuối cùng.',
+    employed_elsewhere: 'Người này đang làm ở chi nhánh khác.',
+    already_employed: 'Người này đã là nhân viên.',
+  },
+} satisfies Translation<typeof en>;

@@ -1,0 +1,11 @@
+import type { AppAdapters } from './adapters';
+import { setApiUrl } from './api/client';
+import { initializeI18n } from './i18n';
+import { connectQueriesToDevice } from './query/query-client';
+
+/** Sets up the singletons that live outside React. */
+export function initializeApp(adapters: AppAdapters): void {
+  setApiUrl(adapters.apiUrl);
+  initializeI18n();
+  connectQueriesToDevice();
+}

@@ -1,0 +1,39 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager, type Query, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { MINUTE_MS } from '@/contract/rules/time';
+import type { Topic } from '@/contract/topics';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics: readonly Topic[]; isSavedOffline: boolean };
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: MINUTE_MS, gcTime: 30 * MINUTE_MS, retry: false },
+      // By default an offline write is queued and sent on reconnect, which must never happen.
+      mutations: { networkMode: 'always', retry: false },
+    },
+  });
+}
+
+/** Refetches the queries on screen that depend on `topics`, and marks the others stale. */
+export async function invalidateTopics(queryClient: QueryClient, topics: readonly Topic[]): Promise<void> {
+  const predicate = (query: Query): boolean =>
+    query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
+  // A first fetch in flight may predate the change, and invalidation alone would not restart it.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+export function connectQueriesToDevice(): void {
+  // NetInfo's reachability check would ping an outside host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+  );
+  AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+}

@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// NativeWind's default rem of 14 would draw everything an eighth smaller on a phone than in a browser.
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
