@@ -1,0 +1,100 @@
+import { addDays, getWeekday, listDates, toInstant, toLocalDate } from './time';
+
+export const LEAVE_TYPES = ['annual', 'sick', 'unpaid'] as const;
+export type LeaveType = (typeof LEAVE_TYPES)[number];
+
+export const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const;
+export type LeaveStatus = (typeof LEAVE_STATUSES)[number];
+
+export const HALF_DAY_PARTS = ['morning', 'afternoon'] as const;
+export type HalfDayPart = (typeof HALF_DAY_PARTS)[number];
+
+export const HALF_DAY_SPLIT_TIME = '13:00';
+export const SICK_LEAVE_BACKDATE_DAYS = 3;
+
+const SUNDAY = 0;
+
+/** Both dates are included. */
+export interface DatePeriod {
+  startDate: string;
+  endDate: string;
+}
+
+export interface LeavePeriod extends DatePeriod {
+  halfDay: boolean;
+  /** Applies only when `halfDay` is set. */
+  halfDayPart: HalfDayPart;
+}
+
+/** Half-open. */
+export interface TimeRange {
+  startAt: Date;
+  endAt: Date;
+}
+
+/** Monday to Saturday from `firstDate` to `lastDate`, both included, without `holidayDates`. */
+export function listWorkingDates(
+  firstDate: string,
+  lastDate: string,
+  holidayDates: readonly string[],
+): string[] {
+  return listDates(firstDate, lastDate).filter(
+    (date) => getWeekday(date) !== SUNDAY && !holidayDates.includes(date),
+  );
+}
+
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+/** The days that `period` costs in each calendar year; empty when it holds no working day. */
+export function getLeaveCosts(
+  period: LeavePeriod,
+  holidayDates: readonly string[],
+): { year: number; days: number }[] {
+  const years = listWorkingDates(period.startDate, period.endDate, holidayDates).map(getYear);
+  const daysPerDate = period.halfDay ? 0.5 : 1;
+  return [...new Set(years)].map((year) => ({
+    year,
+    days: years.filter((dateYear) => dateYear === year).length * daysPerDate,
+  }));
+}
+
+export function getWholeDaysRange({ startDate, endDate }: DatePeriod): TimeRange {
+  return { startAt: toInstant(startDate), endAt: toInstant(addDays(endDate, 1)) };
+}
+
+/** The time for which the employee is away. It includes the Sundays and holidays within `period`. */
+export function getLeaveRange(period: LeavePeriod): TimeRange {
+  const range = getWholeDaysRange(period);
+  if (!period.halfDay) return range;
+  const splitAt = toInstant(period.startDate, HALF_DAY_SPLIT_TIME);
+  return period.halfDayPart === 'morning' ? { ...range, endAt: splitAt } : { ...range, startAt: splitAt };
+}
+
+export function getEarliestLeaveDate(type: LeaveType, now: Date): string {
+  return addDays(toLocalDate(now), type === 'sick' ? -SICK_LEAVE_BACKDATE_DAYS : 0);
+}
+
+/** A manager is the `requester` of their own leave, so nobody decides their own request. */
+export type LeaveActor = 'requester' | 'approver';
+
+const TRANSITIONS: Record<LeaveStatus, Partial<Record<LeaveStatus, LeaveActor>>> = {
+  pending: { approved: 'approver', rejected: 'approver', withdrawn: 'requester' },
+  approved: { withdrawn: 'approver' },
+  rejected: {},
+  withdrawn: {},
+};
+
+/** Returns why `actor` may not move `request` to `status`, or null when they may. */
+export function checkLeaveTransition(
+  request: LeavePeriod & { status: LeaveStatus },
+  status: LeaveStatus,
+  actor: LeaveActor,
+  now: Date,
+): 'forbidden' | 'invalid_transition' | null {
+  if (actor === 'requester' && status !== 'withdrawn') return 'forbidden';
+  if (TRANSITIONS[request.status][status] !== actor) return 'invalid_transition';
+  const hasBegun = request.status === 'approved' && getLeaveRange(request).startAt <= now;
+  return hasBegun ? 'invalid_transition' : null;
+}
