@@ -1,9 +1,10 @@
 import type { NotificationKind } from '@/contract/routes/notifications';
-import type { Language } from '@/contract/schemas';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
+import { type NotificationTexts, queueMessages } from './outgoing-messages';
+import { selectRecipients } from './recipients';
 
-export type NotificationTexts = Record<Language, { title: string; body: string }>;
+export type { NotificationTexts };
 
 export interface NewNotification {
   userIds: readonly string[];
@@ -14,15 +15,40 @@ export interface NewNotification {
   /** Required when `texts` names someone other than the reader, so that account deletion finds it. */
   subjectUserId?: string;
   texts: NotificationTexts;
+  /** Those of `userIds` who also get `texts` by SMS, outside the quiet hours. */
+  smsUserIds?: readonly string[];
+  /** A notification supersedes its readers' unsent SMS about `refId`. True when that SMS is still accurate. */
+  keepsUnsentSms?: boolean;
+  /** Also sends an e-mail, with `title` as its subject, to the readers who have a confirmed address. */
+  emailTexts?: NotificationTexts;
 }
 
+/** Notifies the users whose settings allow `kind`. Without SMS or e-mail it takes one statement. */
 export async function sendNotification(tx: Transaction, notification: NewNotification): Promise<void> {
-  const { kind, refId, branchId, subjectUserId, texts } = notification;
+  const {
+    kind,
+    refId,
+    branchId,
+    subjectUserId,
+    texts,
+    smsUserIds = [],
+    keepsUnsentSms,
+    emailTexts,
+  } = notification;
   const userIds = [...new Set(notification.userIds)];
   if (userIds.length === 0) return;
+
+  const supersededRefId = keepsUnsentSms ? null : refId;
   await tx.execute(sql`
+    with superseded as (
+      delete from outgoing_messages where user_id = any(${userIds}) and ref_id = ${supersededRefId} and channel = 'sms'
+    )
     insert into notifications (user_id, kind, ref_id, branch_id, subject_user_id, texts, created_at)
     select id, ${kind}, ${refId}, ${branchId}, ${subjectUserId}, ${JSON.stringify(texts)}, ${tx.now}
-    from users where id = any(${userIds}) and deleted_at is null`);
+    from (${selectRecipients(userIds, kind)}) recipient`);
   tx.markStale(['notifications'], { userIds });
+
+  if (smsUserIds.length > 0)
+    await queueMessages(tx, { ...notification, channel: 'sms', userIds: smsUserIds });
+  if (emailTexts) await queueMessages(tx, { ...notification, channel: 'email', texts: emailTexts });
 }

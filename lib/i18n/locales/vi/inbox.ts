@@ -3,5 +3,7 @@ import type en from '../en/inbox';
 
 export default {
   title: 'Thông báo',
-  errors: {},
+  openDeviceSettings: 'Mở Cài đặt',
+  fieldErrors: { invalid_email: 'Hãy nhập địa chỉ dạng ten@example.com.' },
+  errors: { email_unavailable: 'Không gửi được e-mail. Hãy kiểm tra địa chỉ và thử lại sau ít phút.' },
 } satisfies Translation<typeof en>;
