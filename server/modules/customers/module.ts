@@ -1,3 +1,4 @@
 import type { ServerModule } from '@/server/module';
+import { customersHandlers } from './handlers';
 
-export const customersModule = { handlers: {} } satisfies ServerModule;
+export const customersModule = { handlers: customersHandlers } satisfies ServerModule;
