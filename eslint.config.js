@@ -17,7 +17,7 @@ const MODULE_FLOORS = [
   ['audit', 'health', 'live'],
   ['catalog', 'media', 'people'],
   ['courses', 'finance', 'notifications', 'points', 'stock'],
-  ['booking', 'customers', 'leave', 'news', 'orders', 'rota'],
+  ['booking', 'customers', 'leave', 'news', 'orders', 'promotions', 'rota'],
   [
     'absences',
     'account-deletion',

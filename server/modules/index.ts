@@ -24,6 +24,7 @@ import { ordersModule } from './orders/module';
 import { payrollModule } from './payroll/module';
 import { peopleModule } from './people/module';
 import { pointsModule } from './points/module';
+import { promotionsModule } from './promotions/module';
 import { remindersModule } from './reminders/module';
 import { rotaModule } from './rota/module';
 import { statementsModule } from './statements/module';
@@ -49,6 +50,7 @@ const moduleList = [
   rotaModule,
   newsModule,
   customersModule,
+  promotionsModule,
   dashboardModule,
   deskModule,
   waitlistModule,

@@ -15,11 +15,15 @@ export function selectPointsBalance(customerId: Sql, now: Date): Sql {
     where lot.customer_id = ${customerId} and lot.remaining > 0 and lot.expires_at > ${now})`;
 }
 
+export function selectLifetimePoints(customerId: Sql): Sql {
+  return sql`(select coalesce(sum(lifetime_delta), 0) from point_entries where customer_id = ${customerId})`;
+}
+
 export async function getPointsSummary(db: Db, customerId: string): Promise<PointsSummary> {
   const summary = await db.queryRow<Omit<PointsSummary, 'tier'>>(sql`
     select u.member_code,
       ${selectPointsBalance(sql`u.id`, db.now)} as balance,
-      (select coalesce(sum(lifetime_delta), 0) from point_entries where customer_id = u.id) as lifetime,
+      ${selectLifetimePoints(sql`u.id`)} as lifetime,
       (select json_build_object('date', local_date(expires_at), 'points', sum(remaining))
         from point_lots where customer_id = u.id and remaining > 0 and expires_at > ${db.now}
         group by local_date(expires_at) order by local_date(expires_at) limit 1) as next_expiry
