@@ -74,7 +74,7 @@ export const appointmentsRoutes = {
   createAppointment: {
     method: 'POST',
     path: '/appointments',
-    summary: 'Book a slot. The desk books for a customer with `customerId`',
+    summary: 'Book a slot, on a course with `courseId`. The desk books for a customer with `customerId`',
     access: ACCESS.customerOrDesk,
     status: 201,
     input: z.object({
@@ -83,6 +83,7 @@ export const appointmentsRoutes = {
       startAt: instantInputSchema,
       therapistId: idSchema.nullish(),
       note: noteSchema.nullish(),
+      courseId: idSchema.nullish(),
       customerId: idSchema.optional(),
     }),
     output: appointmentSchema,

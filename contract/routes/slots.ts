@@ -3,12 +3,14 @@ import { ACCESS } from '../access';
 import type { RouteTable } from '../route';
 import { createPageSchema, dateSchema, idSchema, instantSchema } from '../schemas';
 
-const availabilityQuerySchema = z.object({
+export const availabilityQuerySchema = z.object({
   branchId: idSchema,
   serviceId: idSchema,
   therapistId: idSchema.optional(),
   /** The appointment being moved, whose own time counts as free. */
   appointmentId: idSchema.optional(),
+  /** The course that pays for the visit, whose expiry and least gap rule out days. */
+  courseId: idSchema.optional(),
   /** `desk` also offers the times within the self-service lead time. */
   booker: z.enum(['customer', 'desk']).optional(),
 });

@@ -4,7 +4,7 @@ import { addDays, toInstant } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
 import { matchOptional, type Sql, sql } from '@/server/db/sql';
 
-interface CalendarQuery {
+export interface CalendarQuery {
   branchId: string;
   serviceId: string;
   therapistId?: string | null;
@@ -12,6 +12,8 @@ interface CalendarQuery {
   lastDate: string;
   /** An appointment being moved: its own time counts as free and it keeps its duration. */
   moving?: Appointment;
+  /** Set for a course visit: a prepaid service is still honoured after it leaves the catalog. */
+  courseId?: string | null;
 }
 
 export interface ServiceCalendar extends BranchCalendar {
@@ -55,7 +57,8 @@ export async function loadCalendar(db: Db, query: CalendarQuery): Promise<Servic
     from branches b, services s
     where b.id = ${branchId} and s.id = ${serviceId}`);
 
-  return moving ? releaseOwnTime(calendar, moving) : calendar;
+  if (moving) return releaseOwnTime(calendar, moving);
+  return query.courseId ? { ...calendar, isServiceActive: true } : calendar;
 }
 
 function releaseOwnTime(calendar: ServiceCalendar, appointment: Appointment): ServiceCalendar {

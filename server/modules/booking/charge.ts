@@ -1,3 +1,4 @@
+import { ApiError } from '@/contract/api-error';
 import type { Appointment } from '@/contract/routes/appointments';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
@@ -26,13 +27,14 @@ export async function settleCharge(
   await postFinanceEntry(tx, { ...source, kind: 'income', category: 'service', amountVnd, byUserId });
 }
 
-/** For a discount or a refund. `appointment` comes from `lockAppointment`. */
+/** For a discount or a refund; a course visit takes neither. `appointment` comes from `lockAppointment`. */
 export async function setAppointmentPrice(
   tx: Transaction,
   appointment: Appointment,
   priceVnd: number,
   byUserId: string,
 ): Promise<void> {
+  if (appointment.courseId) throw new ApiError('invalid_transition');
   await tx.execute(sql`update appointments set price_vnd = ${priceVnd} where id = ${appointment.id}`);
   if (appointment.status === 'completed') {
     await settleCharge(

@@ -36,4 +36,5 @@ export async function recordAppointmentEvent(tx: Transaction, change: Appointmen
     await sendNotification(tx, { userIds: [previous.therapistId], kind: 'appointment', texts });
   }
   tx.markStale(['appointments', 'slots'], { userIds, branchId });
+  if (appointment.courseId) tx.markStale(['courses'], { userIds, branchId });
 }

@@ -1,12 +1,13 @@
 import { sql } from '@/server/db/sql';
 import type { ServerModule } from '@/server/module';
 import { appointmentHandlers } from './appointment-handlers';
+import { courseExtensionHandlers, expireDueCourses } from './course-expiry';
 import { slotHandlers } from './slot-handlers';
 import { confirmDueAppointments, markNoShows } from './sweeps';
 
 export const bookingModule = {
-  handlers: { ...slotHandlers, ...appointmentHandlers },
-  sweeps: [markNoShows, confirmDueAppointments],
+  handlers: { ...slotHandlers, ...appointmentHandlers, ...courseExtensionHandlers },
+  sweeps: [markNoShows, confirmDueAppointments, expireDueCourses],
   ledgerChecks: [
     {
       name: 'appointment income',

@@ -6,6 +6,7 @@ import { toEpochMs } from '@/contract/rules/time';
 import type { Transaction } from '@/server/db/database';
 import { empty, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
+import { assertCourseAllowsMove } from '../courses/visits';
 import { lockUser } from '../people/users';
 import { lockBranchDays } from './calendar';
 import { claimSlot } from './claim-slot';
@@ -27,6 +28,7 @@ export async function rescheduleAppointment(
   const booker = scope.hasBranch(branchId) ? 'desk' : 'customer';
   const refusal = checkReschedule(previous, booker, tx.now);
   if (refusal) throw new ApiError(refusal);
+  if (previous.courseId) await assertCourseAllowsMove(tx, previous.courseId, { id, startAt: input.startAt });
 
   const previousChoice = previous.anyTherapist ? null : previous.therapistId;
   const therapistId = input.therapistId === undefined ? previousChoice : input.therapistId;

@@ -1,51 +1,28 @@
-import type { AvailabilityQuery, slotsRoutes } from '@/contract/routes/slots';
-import { isAwaitingService } from '@/contract/rules/appointment-status';
-import { getEarliestStart, getLastBookableDate } from '@/contract/rules/booking-window';
-import { listFreeSlots } from '@/contract/rules/slots';
+import type { slotsRoutes } from '@/contract/routes/slots';
+import { getLastBookableDate } from '@/contract/rules/booking-window';
 import { listDates, toLocalDate } from '@/contract/rules/time';
-import type { Db } from '@/server/db/database';
 import { toSinglePage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
-import type { Scope } from '@/server/http/scope';
-import { fromTherapists, isBookable, loadCalendar } from './calendar';
-import { getVisibleAppointment } from './queries';
-
-type SlotFinder = (date: string, limit?: number) => Date[];
-
-async function loadSlotFinder(
-  db: Db,
-  scope: Scope,
-  query: AvailabilityQuery & { firstDate: string; lastDate: string },
-): Promise<SlotFinder> {
-  const { appointmentId, booker = 'customer' } = query;
-  if (booker === 'desk') scope.requireBranch(query.branchId);
-  const appointment = appointmentId ? await getVisibleAppointment(db, scope, appointmentId) : undefined;
-  const moving = appointment && isAwaitingService(appointment.status) ? appointment : undefined;
-
-  const calendar = await loadCalendar(db, { ...query, moving });
-  const earliestStart = getEarliestStart(db.now, booker);
-  const lastBookableDate = getLastBookableDate(db.now);
-  return (date, limit) =>
-    isBookable(calendar) && date <= lastBookableDate
-      ? listFreeSlots(calendar, { date, limit, earliestStart, durationMin: calendar.durationMin })
-      : [];
-}
+import { fromTherapists } from './calendar';
+import { loadSlotConstraints, loadSlotFinder } from './slot-finder';
 
 export const slotHandlers: Handlers<typeof slotsRoutes> = {
   async listSlots({ db, scope, input }) {
-    const findSlots = await loadSlotFinder(db, scope, {
-      ...input,
-      firstDate: input.date,
-      lastDate: input.date,
-    });
+    const constraints = await loadSlotConstraints(db, scope, input);
+    const findSlots = await loadSlotFinder(
+      db,
+      { ...input, firstDate: input.date, lastDate: input.date },
+      constraints,
+    );
     return toSinglePage(findSlots(input.date).map((startAt) => ({ startAt: startAt.toISOString() })));
   },
 
   async listSlotDays({ db, scope, input }) {
     const firstDate = toLocalDate(db.now);
     const lastDate = getLastBookableDate(db.now);
-    const findSlots = await loadSlotFinder(db, scope, { ...input, firstDate, lastDate });
+    const constraints = await loadSlotConstraints(db, scope, input);
+    const findSlots = await loadSlotFinder(db, { ...input, firstDate, lastDate }, constraints);
     return toSinglePage(
       listDates(firstDate, lastDate).map((date) => ({ date, hasFreeSlot: findSlots(date, 1).length > 0 })),
     );

@@ -9,6 +9,7 @@ import {
 } from '@/contract/rules/appointment-status';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
+import { claimCourseSession, consumeCourseSession } from '../courses/visits';
 import { settleCharge } from './charge';
 import { recordAppointmentEvent } from './events';
 
@@ -31,21 +32,27 @@ export async function transitionAppointment(
   if (current.status === status && refusal !== 'forbidden') return current;
   if (refusal) throw new ApiError(refusal);
 
+  const { courseId } = current;
+  const isRevived = current.status === 'no_show' && status === 'confirmed';
+  // A no-show gave its session back, and another visit may have taken it or its share of the price since.
+  const priceVnd = isRevived && courseId ? await claimCourseSession(tx, courseId, current) : current.priceVnd;
   // Starting the service implies arrival, and so does reviving a no-show, which the sweep would otherwise repeat.
-  const hasArrived = status === 'in_service' || (current.status === 'no_show' && status === 'confirmed');
+  const hasArrived = status === 'in_service' || isRevived;
   const appointment: Appointment = {
     ...current,
     status,
+    priceVnd,
     checkedInAt: current.checkedInAt ?? (hasArrived ? tx.now.toISOString() : null),
     needsHandover: current.needsHandover && isAwaitingService(status),
   };
   await tx.execute(sql`
     update appointments
-    set status = ${status}, status_changed_at = ${tx.now},
+    set status = ${status}, status_changed_at = ${tx.now}, price_vnd = ${priceVnd},
       checked_in_at = ${appointment.checkedInAt}, needs_handover = ${appointment.needsHandover}
     where id = ${appointment.id}`);
 
   if (status === 'completed') {
+    if (courseId) await consumeCourseSession(tx, courseId, appointment, initiator.userId);
     await settleCharge(
       tx,
       appointment,
