@@ -16,7 +16,8 @@ const TOOLING_DIRECTORIES = ['./dev', './test', './bench', './scripts'];
 const MODULE_FLOORS = [
   ['audit', 'health', 'live'],
   ['catalog', 'media', 'people'],
-  ['courses', 'finance', 'notifications', 'points', 'stock'],
+  ['finance', 'notifications', 'points'],
+  ['courses', 'stock'],
   ['booking', 'customers', 'leave', 'news', 'orders', 'promotions', 'rota'],
   [
     'absences',
