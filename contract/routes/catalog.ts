@@ -76,6 +76,14 @@ export const catalogRoutes = {
     input: catalogQuerySchema,
     output: createPageSchema(branchSchema),
   },
+  getBranch: {
+    method: 'GET',
+    path: '/branches/:id',
+    summary: 'Read a branch',
+    access: ACCESS.signedIn,
+    input: idInputSchema,
+    output: branchSchema,
+  },
   createBranch: {
     method: 'POST',
     path: '/branches',
@@ -97,6 +105,14 @@ export const catalogRoutes = {
     access: ACCESS.everyRole,
     input: catalogQuerySchema.extend({ branchId: idSchema.optional() }),
     output: createPageSchema(serviceSchema),
+  },
+  getService: {
+    method: 'GET',
+    path: '/services/:id',
+    summary: 'Read a service',
+    access: ACCESS.signedIn,
+    input: idInputSchema,
+    output: serviceSchema,
   },
   createService: {
     method: 'POST',

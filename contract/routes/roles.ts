@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { ACCESS, JOBS, ROLES } from '../access';
 import type { ErrorTable } from '../problem';
 import type { RouteTable } from '../route';
-import { idSchema, nameSchema, pageInputSchema, createPageSchema, phoneSchema } from '../schemas';
+import {
+  idSchema,
+  nameSchema,
+  pageInputSchema,
+  createPageSchema,
+  phoneSchema,
+  searchSchema,
+} from '../schemas';
 
 export const roleAssignmentSchema = z.object({
   id: idSchema,
@@ -26,9 +33,9 @@ export const rolesRoutes = {
   listRoleAssignments: {
     method: 'GET',
     path: '/role-assignments',
-    summary: 'List who holds which role',
+    summary: 'List who holds which role. `q` matches a name or a whole phone number',
     access: ACCESS.admin,
-    input: pageInputSchema.extend({ role: z.enum(ROLES).optional() }),
+    input: pageInputSchema.extend({ role: z.enum(ROLES).optional(), q: searchSchema.optional() }),
     output: createPageSchema(roleAssignmentSchema),
   },
   createRoleAssignment: {

@@ -4,7 +4,7 @@ import type { Db } from '@/server/db/database';
 import { queryPage } from '@/server/db/pagination';
 import { matchOptional, matchSearch, type Sql, sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
-import { createBranch } from './branches';
+import { createBranch, getBranch } from './branches';
 import { createItem, getItem, selectItems, updateItem } from './items';
 
 function queryPageByName<Row extends { id: string }>(
@@ -23,6 +23,7 @@ export const catalogHandlers: Handlers<typeof catalogRoutes> = {
       sql`
       select * from branches where active or (${input.includeInactive} and ${scope.matchBranch(sql`id`)})`,
     ),
+  getBranch: ({ db, input }) => getBranch(db, input.id),
   createBranch: ({ tx, input }) => createBranch(tx, input),
 
   listServices: ({ db, scope, input }) =>
@@ -33,6 +34,7 @@ export const catalogHandlers: Handlers<typeof catalogRoutes> = {
       ${selectItems('service', input.branchId, db.now)}
       where item.active or ${input.includeInactive && scope.isAdmin}`,
     ),
+  getService: ({ db, input }) => getItem(db, 'service', input.id),
   createService: ({ tx, scope, input }) => createItem(tx, 'service', input, scope.userId),
   updateService: ({ tx, scope, input }) => updateItem(tx, 'service', input, scope.userId),
 

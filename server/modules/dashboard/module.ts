@@ -1,3 +1,43 @@
+import type { Appointment } from '@/contract/routes/appointments';
+import type { BranchStock, dashboardRoutes } from '@/contract/routes/dashboard';
+import { queryPage, toSinglePage } from '@/server/db/pagination';
+import { sql } from '@/server/db/sql';
+import type { Handlers } from '@/server/http/handler';
 import type { ServerModule } from '@/server/module';
+import { matchStartDates, SELECT_APPOINTMENTS } from '../booking/queries';
+import { getDashboard } from './figures';
 
-export const dashboardModule = { handlers: {} } satisfies ServerModule;
+const handlers: Handlers<typeof dashboardRoutes> = {
+  getDashboard: ({ db, scope, input }) => getDashboard(db, scope, input.branchId),
+
+  listUnfinishedAppointments({ db, scope, input }) {
+    const query = sql`
+      ${SELECT_APPOINTMENTS}
+      where ${scope.matchBranch(sql`a.branch_id`, input.branchId)} and ${matchStartDates(input.from, input.to)}
+        and a.status in ('pending', 'confirmed', 'in_service')`;
+    return queryPage<Appointment>(db, query, { ...input, sortBy: 'startAt', order: 'asc' });
+  },
+
+  getSetupProgress: ({ db }) =>
+    db.queryRow(sql`
+      select exists (select 1 from branches where active) as has_branch,
+        exists (select 1 from services where active) as has_service,
+        exists (
+          select 1 from employees e join branches b on b.id = e.branch_id
+          where b.active and e.job = 'therapist' and e.end_date is null) as has_therapist`),
+
+  async listBranchStock({ db, scope, input }) {
+    const branches = await db.queryRows<BranchStock>(sql`
+      select b.id, b.name,
+        coalesce(sum(s.quantity), 0) as unit_count,
+        coalesce(sum(s.quantity::numeric * s.price_vnd), 0) as retail_value_vnd,
+        count(*) filter (where s.is_low and b.active) as low_stock_count
+      from branches b left join branch_stock s on s.branch_id = b.id
+      where ${scope.matchBranch(sql`b.id`, input.branchId)}
+      group by b.id
+      order by b.search_name, b.id`);
+    return toSinglePage(branches);
+  },
+};
+
+export const dashboardModule = { handlers } satisfies ServerModule;

@@ -1,8 +1,10 @@
 import { sql } from '@/server/db/sql';
 import type { ServerModule } from '@/server/module';
+import { entryHandlers } from './entry-handlers';
+import { reportHandlers } from './report-handlers';
 
 export const financeModule = {
-  handlers: {},
+  handlers: { ...entryHandlers, ...reportHandlers },
   ledgerChecks: [
     {
       name: 'monthly finance totals',

@@ -1,7 +1,8 @@
 import { ApiError } from '@/contract/api-error';
 import type { RoleAssignment, rolesRoutes } from '@/contract/routes/roles';
+import { normalizePhone } from '@/contract/rules/phone';
 import { queryPage } from '@/server/db/pagination';
-import { matchOptional, sql } from '@/server/db/sql';
+import { matchOptional, matchSearch, sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
 import { canManageRole, getCustomerRole, grantRole, SELECT_ROLE_ASSIGNMENTS } from './roles';
 import { findOrCreateUser } from './users';
@@ -10,7 +11,10 @@ export const roleHandlers: Handlers<typeof rolesRoutes> = {
   listRoleAssignments: ({ db, input }) =>
     queryPage<RoleAssignment>(
       db,
-      sql`${SELECT_ROLE_ASSIGNMENTS} where ${matchOptional(sql`r.role`, input.role)}`,
+      sql`
+        ${SELECT_ROLE_ASSIGNMENTS}
+        where ${matchOptional(sql`r.role`, input.role)}
+          and (${matchSearch(sql`u.search_name`, input.q)} or u.phone = ${normalizePhone(input.q ?? '')})`,
       {
         ...input,
         sortBy: 'name',

@@ -2,6 +2,7 @@ import type { RouteSamples } from './route-sample';
 
 export default {
   listBranches: { caller: 'customer', outsiders: 'shared' },
+  getBranch: { caller: 'customer', outsiders: 'shared', buildInput: ({ branchId }) => ({ id: branchId }) },
   createBranch: {
     caller: 'admin',
     outsiders: 'shared',
@@ -19,6 +20,7 @@ export default {
     buildInput: ({ branchId }) => ({ id: branchId, closeTime: '22:00' }),
   },
   listServices: { caller: 'customer', outsiders: 'shared' },
+  getService: { caller: 'customer', outsiders: 'shared', buildInput: ({ service }) => ({ id: service.id }) },
   createService: {
     caller: 'admin',
     outsiders: 'shared',

@@ -1,0 +1,62 @@
+import { ACCESS } from '@/contract/access';
+import type {
+  BranchTotals,
+  CategoryTotal,
+  financeReportRoutes,
+  MonthTotals,
+} from '@/contract/routes/finance';
+import { toSinglePage } from '@/server/db/pagination';
+import { sql } from '@/server/db/sql';
+import type { Handlers } from '@/server/http/handler';
+import { getTopSellers } from './top-sellers';
+
+const SUM_BY_KIND = sql`
+  sum(amount_vnd) filter (where kind = 'income') as income_vnd,
+  sum(amount_vnd) filter (where kind = 'expense') as expense_vnd`;
+
+/** Reads the columns of SUM_BY_KIND from the outer-joined alias `total`. */
+const TOTAL_COLUMNS = sql`
+  coalesce(total.income_vnd, 0) as income_vnd,
+  coalesce(total.expense_vnd, 0) as expense_vnd,
+  coalesce(total.income_vnd, 0) - coalesce(total.expense_vnd, 0) as profit_vnd`;
+
+export const reportHandlers: Handlers<typeof financeReportRoutes> = {
+  async getFinanceSummary({ db, scope, input: { from, to, branchId } }) {
+    const months = await db.queryRows<MonthTotals>(sql`
+      select month, ${TOTAL_COLUMNS}
+      from (
+        select to_char(first_day, 'YYYY-MM') as month
+        from generate_series(${`${from}-01`}::timestamp, ${`${to}-01`}::timestamp, '1 month') first_day) months
+      left join (
+        select month, ${SUM_BY_KIND} from finance_totals
+        where month between ${from} and ${to} and ${scope.matchBranch(sql`branch_id`, branchId)}
+        group by month) total using (month)
+      order by month`);
+    return toSinglePage(months);
+  },
+
+  async listCategoryTotals({ db, scope, input }) {
+    const isManagedBranch = scope.narrowTo(ACCESS.manager).matchBranch(sql`branch_id`);
+    const categories = await db.queryRows<CategoryTotal>(sql`
+      select kind, category, sum(amount_vnd) as amount_vnd,
+        case when bool_and(${isManagedBranch}) then sum(entry_count) end as entry_count
+      from finance_totals
+      where month = ${input.month} and ${scope.matchBranch(sql`branch_id`, input.branchId)}
+      group by kind, category
+      order by kind desc, sum(amount_vnd) desc, category`);
+    return toSinglePage(categories);
+  },
+
+  async listBranchTotals({ db, scope, input }) {
+    const branches = await db.queryRows<BranchTotals>(sql`
+      select b.id, b.name, ${TOTAL_COLUMNS}
+      from branches b
+      cross join lateral (
+        select ${SUM_BY_KIND} from finance_totals where branch_id = b.id and month = ${input.month}) total
+      where ${scope.matchBranch(sql`b.id`)}
+      order by profit_vnd desc, b.search_name`);
+    return toSinglePage(branches);
+  },
+
+  getTopSellers: ({ db, scope, input }) => getTopSellers(db, scope, input),
+};
