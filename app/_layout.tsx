@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { QueryFallback } from '@/components/ui/query-view';
 import { useProfile } from '@/hooks/queries/profile';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useAdapters } from '@/lib/adapters';
 import { createOfflineCacheOptions } from '@/lib/query/offline-cache';
 import { createQueryClient } from '@/lib/query/query-client';
 import { RootNavigator } from './root-navigator';
@@ -25,7 +26,8 @@ function ProfileGate(): ReactElement | null {
 }
 
 export function SignedInLayout({ userId }: { userId: string }): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const { crashReporter } = useAdapters();
+  const [queryClient] = useState(() => createQueryClient(crashReporter));
   const [persistOptions] = useState(() => createOfflineCacheOptions(userId));
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>

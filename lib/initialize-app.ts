@@ -1,3 +1,4 @@
+import { useSessionStore } from '@/stores/useSessionStore';
 import type { AppAdapters } from './adapters';
 import { setApiUrl } from './api/client';
 import { initializeI18n } from './i18n';
@@ -8,4 +9,11 @@ export function initializeApp(adapters: AppAdapters): void {
   setApiUrl(adapters.apiUrl);
   initializeI18n();
   connectQueriesToDevice();
+
+  function reportRole(): void {
+    const { session, activeRole } = useSessionStore.getState();
+    adapters.crashReporter.setRole(session && activeRole);
+  }
+  reportRole();
+  useSessionStore.subscribe(reportRole);
 }

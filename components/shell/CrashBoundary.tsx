@@ -24,10 +24,7 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
 export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
   const { crashReporter } = useAdapters();
   return (
-    <ErrorBoundary
-      FallbackComponent={CrashFallback}
-      onError={(error) => error instanceof Error && crashReporter.recordError(error)}
-    >
+    <ErrorBoundary FallbackComponent={CrashFallback} onError={(error) => crashReporter.recordError(error)}>
       {children}
     </ErrorBoundary>
   );

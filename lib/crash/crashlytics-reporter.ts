@@ -1,22 +1,30 @@
-import { getCrashlytics, recordError, setAttribute } from '@react-native-firebase/crashlytics';
 import { Platform } from 'react-native';
-import type { CrashReporter } from './crash-reporter';
+import { type CrashReporter, scrubError } from './crash-reporter';
 
-async function callCrashlytics(
-  call: (crashlytics: ReturnType<typeof getCrashlytics>) => unknown,
-): Promise<void> {
-  if (Platform.OS === 'web') return;
-  try {
-    await call(getCrashlytics());
-  } catch {
-    // Firebase is not configured or not reachable: the report is dropped.
-  }
+type CrashlyticsSdk = typeof import('@react-native-firebase/crashlytics');
+
+async function loadCrashlytics(): Promise<CrashlyticsSdk | null> {
+  if (Platform.OS === 'web') return null;
+  const sdk = await import('@react-native-firebase/crashlytics');
+
+  // Creating the instance installs Crashlytics' handler for uncaught errors; the wrapper scrubs what reaches it.
+  sdk.getCrashlytics();
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(scrubError(error), isFatal));
+  return sdk;
 }
 
 export function createCrashlyticsReporter(): CrashReporter {
+  // Loading fails in a build without Firebase's configuration.
+  const loadedSdk = loadCrashlytics().catch(() => null);
+
+  function callCrashlytics(call: (sdk: CrashlyticsSdk) => unknown): void {
+    loadedSdk.then((sdk) => sdk && call(sdk)).catch(() => {});
+  }
   return {
     setRole: (role) =>
-      void callCrashlytics((crashlytics) => setAttribute(crashlytics, 'role', role ?? 'none')),
-    recordError: (error) => void callCrashlytics((crashlytics) => recordError(crashlytics, error)),
+      callCrashlytics((sdk) => sdk.setAttribute(sdk.getCrashlytics(), 'role', role ?? 'none')),
+    recordError: (error) =>
+      callCrashlytics((sdk) => sdk.recordError(sdk.getCrashlytics(), scrubError(error))),
   };
 }

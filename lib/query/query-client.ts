@@ -1,8 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, type Query, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  type Query,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '@/contract/rules/time';
 import type { Topic } from '@/contract/topics';
+import { type CrashReporter, isDefect } from '@/lib/crash/crash-reporter';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -10,8 +18,13 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(crashReporter: CrashReporter): QueryClient {
+  function reportDefect(error: Error): void {
+    if (isDefect(error)) crashReporter.recordError(error);
+  }
   return new QueryClient({
+    queryCache: new QueryCache({ onError: reportDefect }),
+    mutationCache: new MutationCache({ onError: reportDefect }),
     defaultOptions: {
       queries: { staleTime: MINUTE_MS, gcTime: 30 * MINUTE_MS, retry: false },
       // By default an offline write is queued and sent on reconnect, which must never happen.
