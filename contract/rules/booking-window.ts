@@ -33,6 +33,10 @@ export function checkStartTime(request: {
   return booker === 'customer' && !isOnSlotGrid(startAt, openTime) ? 'off_slot_grid' : null;
 }
 
+export function getChangeDeadline(startAt: Instant): Date {
+  return addMinutes(startAt, -CHANGE_CUTOFF_MINUTES);
+}
+
 export function canCustomerChange(startAt: Instant, now: Date): boolean {
-  return now <= addMinutes(startAt, -CHANGE_CUTOFF_MINUTES);
+  return now <= getChangeDeadline(startAt);
 }

@@ -13,6 +13,15 @@ interface AppointmentChange {
   byUserId: string | null;
 }
 
+const SMS_EVENT_TYPES: readonly AppointmentEvent['type'][] = ['moved', 'reassigned', 'cancelled'];
+
+/** A change that the branch makes ahead of the visit also goes by SMS. A customer at the counter is told there. */
+function shouldSendSms({ type, appointment, byUserId }: AppointmentChange, now: Date): boolean {
+  const isByBranch = byUserId !== null && byUserId !== appointment.customerId;
+  const isAheadOfVisit = new Date(appointment.startAt) > now && !appointment.checkedInAt;
+  return SMS_EVENT_TYPES.includes(type) && isByBranch && isAheadOfVisit;
+}
+
 /** Writes the history row, tells the customer and the therapist, and refreshes open screens. */
 export async function recordAppointmentEvent(tx: Transaction, change: AppointmentChange): Promise<void> {
   const { type, appointment, previous, byUserId } = change;
@@ -28,6 +37,8 @@ export async function recordAppointmentEvent(tx: Transaction, change: Appointmen
       kind: 'appointment',
       refId,
       texts: describeAppointment(type, appointment),
+      smsUserIds: shouldSendSms(change, tx.now) ? [appointment.customerId] : [],
+      keepsUnsentSms: type === 'confirmed',
     });
   }
   if (previous && previous.therapistId !== appointment.therapistId) {

@@ -1,3 +1,8 @@
 import type { ServerModule } from '@/server/module';
+import { waitlistHandlers } from './handlers';
+import { deleteEndedEntries, offerFreedSlots } from './sweeps';
 
-export const waitlistModule = { handlers: {} } satisfies ServerModule;
+export const waitlistModule = {
+  handlers: waitlistHandlers,
+  sweeps: [deleteEndedEntries, offerFreedSlots],
+} satisfies ServerModule;
