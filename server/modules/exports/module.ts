@@ -1,3 +1,4 @@
 import type { ServerModule } from '@/server/module';
+import { exportHandlers } from './handlers';
 
-export const exportsModule = { handlers: {} } satisfies ServerModule;
+export const exportsModule = { handlers: exportHandlers } satisfies ServerModule;
