@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { type FieldPath, type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,10 +17,12 @@ export interface FormSubmission<Input extends FieldValues, Output> {
 export function useFormSubmission<Input extends FieldValues, Output>(
   { form, mutation, onSubmit, submitLabel, successMessage }: FormSubmission<Input, Output>,
   onSaved: () => void,
-): { hasUnsavedChanges: boolean; label: string; submit(): void } {
+): { hasUnsavedChanges: boolean; buttonProps: { label: string; isDisabled: boolean; onPress(): void } } {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const { isSuccess, error } = mutation;
+  // Saving during an upload would save the form without its photo.
+  const isUploading = useIsMutating({ mutationKey: ['uploadMedia'] }) > 0;
 
   const handleResult = useEffectEvent(() => {
     if (isSuccess) {
@@ -35,7 +38,10 @@ export function useFormSubmission<Input extends FieldValues, Output>(
 
   return {
     hasUnsavedChanges: isDirty && !isSuccess,
-    label: submitLabel ?? t('common.save'),
-    submit: () => void form.handleSubmit((values) => onSubmit(values))(),
+    buttonProps: {
+      label: submitLabel ?? t('common.save'),
+      isDisabled: isUploading,
+      onPress: () => void form.handleSubmit((values) => onSubmit(values))(),
+    },
   };
 }

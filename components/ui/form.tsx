@@ -20,12 +20,9 @@ export function FormScreen<Input extends FieldValues, Output>({
   ...submission
 }: FormProps<Input, Output> & { onSaved?(): void }): ReactElement {
   const goBack = useGoBack();
-  const { hasUnsavedChanges, label, submit } = useFormSubmission(submission, onSaved ?? goBack);
+  const { hasUnsavedChanges, buttonProps } = useFormSubmission(submission, onSaved ?? goBack);
   return (
-    <Screen
-      title={title}
-      footer={<WriteButton label={label} mutation={submission.mutation} onPress={submit} />}
-    >
+    <Screen title={title} footer={<WriteButton mutation={submission.mutation} {...buttonProps} />}>
       {children}
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
@@ -39,11 +36,11 @@ export function FormSheet<Input extends FieldValues, Output>({
   onClose,
   ...submission
 }: FormProps<Input, Output> & { onClose(): void }): ReactElement {
-  const { hasUnsavedChanges, label, submit } = useFormSubmission(submission, onClose);
+  const { hasUnsavedChanges, buttonProps } = useFormSubmission(submission, onClose);
   return (
     <Sheet title={title} hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
       {children}
-      <WriteButton label={label} mutation={submission.mutation} onPress={submit} />
+      <WriteButton mutation={submission.mutation} {...buttonProps} />
     </Sheet>
   );
 }
