@@ -1,8 +1,21 @@
+import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
+import { PayslipScreen } from '../employee/payslip';
+import { PayslipCommissionsScreen } from '../employee/payslip-commissions';
+import { PayrollScreen } from '../manage/payroll';
 
 export interface PayrollParams {
   Payslip: { id: string };
+  PayslipCommissions: { id: string };
   Payroll: { branchId: string; month: string };
 }
 
-export const payrollScreens: ScreenTable<PayrollParams> = {};
+export const payrollScreens: ScreenTable<PayrollParams> = {
+  Payslip: { component: PayslipScreen, path: 'payslips/:id', access: ACCESS.staff },
+  PayslipCommissions: {
+    component: PayslipCommissionsScreen,
+    path: 'payslips/:id/commissions',
+    access: ACCESS.staff,
+  },
+  Payroll: { component: PayrollScreen, path: 'payroll/:branchId/:month', access: ACCESS.manager },
+};

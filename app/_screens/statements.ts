@@ -1,8 +1,20 @@
+import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
+import { FranchiseTermsScreen } from '../manage/franchise-terms';
+import { MonthCloseScreen } from '../manage/month-close';
+import { StatementScreen } from '../manage/statement';
+import { StatementsScreen } from '../manage/statements';
 
 export interface StatementsParams {
+  Statements: { branchId?: string; from?: string; to?: string } | undefined;
   Statement: { id: string };
+  MonthClose: { branchId: string; month: string };
   FranchiseTerms: undefined;
 }
 
-export const statementsScreens: ScreenTable<StatementsParams> = {};
+export const statementsScreens: ScreenTable<StatementsParams> = {
+  Statements: { component: StatementsScreen, path: 'statements', access: ACCESS.owner },
+  Statement: { component: StatementScreen, path: 'statements/:id', access: ACCESS.owner },
+  MonthClose: { component: MonthCloseScreen, path: 'month-close/:branchId/:month', access: ACCESS.manager },
+  FranchiseTerms: { component: FranchiseTermsScreen, path: 'franchise-terms', access: ACCESS.admin },
+};

@@ -1,6 +1,180 @@
+import { z } from 'zod';
+import { ACCESS } from '../access';
 import type { ErrorTable } from '../problem';
 import type { RouteTable } from '../route';
+import {
+  createPageSchema,
+  dateSchema,
+  idInputSchema,
+  idSchema,
+  instantSchema,
+  monthSchema,
+  pageInputSchema,
+  reasonSchema,
+} from '../schemas';
+import { AUTOMATIC_CATEGORIES, FINANCE_KINDS, MANUAL_CATEGORIES } from './finance';
+import { franchiseTermsRoutes } from './franchise-terms';
+import { branchMonthSchema } from './payroll';
 
-export const statementsErrors = {} as const satisfies ErrorTable;
+const statementFiguresSchema = z.object({
+  lines: z.array(
+    z.object({
+      kind: z.enum(FINANCE_KINDS),
+      category: z.enum([...AUTOMATIC_CATEGORIES, ...MANUAL_CATEGORIES]),
+      amountVnd: z.int(),
+    }),
+  ),
+  incomeVnd: z.int(),
+  /** Includes `payrollVnd` and `royaltyVnd`, as the finance summary does. */
+  expenseVnd: z.int(),
+  payrollVnd: z.int(),
+  royaltyPct: z.number(),
+  royaltyVnd: z.int(),
+  profitVnd: z.int(),
+  /** The value of prepaid sessions that were unused at the end of the month. */
+  coursesOwedVnd: z.int(),
+  /** Positive when other branches owe this one for course visits that it served. */
+  courseBalanceVnd: z.int(),
+});
+export type StatementFigures = z.output<typeof statementFiguresSchema>;
 
-export const statementsRoutes = {} satisfies RouteTable;
+const statementSchema = statementFiguresSchema.extend({
+  ...branchMonthSchema.shape,
+  id: idSchema,
+  branchName: z.string(),
+  status: z.enum(['closed', 'reopened']),
+  royaltyReceivedVnd: z.int(),
+  royaltyReceivedAt: instantSchema.nullable(),
+  closedAt: instantSchema,
+  /** The caller's own share of the profit or loss; null when they hold none. */
+  myShare: z.object({ percent: z.number(), amountVnd: z.int() }).nullable(),
+});
+export type Statement = z.output<typeof statementSchema>;
+
+const monthChecklistSchema = z.object({
+  unfinishedAppointmentCount: z.int(),
+  unpaidAppointmentCount: z.int(),
+  /** Drafts, and employees who have no payslip. */
+  unpublishedPayslipCount: z.int(),
+  unclosedDates: z.array(dateSchema),
+  hasRoyaltyRate: z.boolean(),
+});
+export type MonthChecklist = z.output<typeof monthChecklistSchema>;
+
+const monthCloseSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('closed'), statement: statementSchema }),
+  z.object({
+    status: z.literal('open'),
+    checklist: monthChecklistSchema,
+    /** What closing the month now would freeze. */
+    preview: statementFiguresSchema,
+    reopenReason: z.string().nullable(),
+  }),
+]);
+export type MonthClose = z.output<typeof monthCloseSchema>;
+
+const branchRoyaltySchema = z.object({
+  /** The branch's id. */
+  id: idSchema,
+  branchName: z.string(),
+  /** Null while the month is open, when `royaltyVnd` is 0. */
+  statementId: idSchema.nullable(),
+  royaltyVnd: z.int(),
+  royaltyReceivedVnd: z.int(),
+  /** What is still due from the branch's earlier statements. */
+  earlierDueVnd: z.int(),
+});
+export type BranchRoyalty = z.output<typeof branchRoyaltySchema>;
+
+export const SHARE_PERIODS = ['month', 'quarter'] as const;
+export type SharePeriod = (typeof SHARE_PERIODS)[number];
+
+const shareTotalSchema = z.object({
+  fromMonth: monthSchema,
+  toMonth: monthSchema,
+  statementCount: z.int(),
+  /** Set when the period has exactly one statement. */
+  statementId: idSchema.nullable(),
+  profitVnd: z.int(),
+  shareVnd: z.int(),
+});
+export type ShareTotal = z.output<typeof shareTotalSchema>;
+
+export const statementsErrors = {
+  month_not_ended: 409,
+  shares_exceed_total: 409,
+} as const satisfies ErrorTable;
+
+export const statementsRoutes = {
+  ...franchiseTermsRoutes,
+  getMonthClose: {
+    method: 'GET',
+    path: '/month-close',
+    summary: "Read a branch's month: its statement once closed, otherwise its checklist and figures so far",
+    access: ACCESS.manager,
+    input: branchMonthSchema,
+    output: monthCloseSchema,
+  },
+  closeMonth: {
+    method: 'POST',
+    path: '/statements',
+    summary: 'Close a month that has ended: post its royalty and freeze its statement',
+    access: ACCESS.manager,
+    status: 201,
+    input: branchMonthSchema,
+    output: statementSchema,
+  },
+  listStatements: {
+    method: 'GET',
+    path: '/statements',
+    summary: "List the statements of the caller's branches, latest month first",
+    access: ACCESS.owner,
+    input: pageInputSchema.extend({
+      branchId: idSchema.optional(),
+      from: monthSchema.optional(),
+      to: monthSchema.optional(),
+    }),
+    output: createPageSchema(statementSchema),
+  },
+  getStatement: {
+    method: 'GET',
+    path: '/statements/:id',
+    summary: 'Read a statement',
+    access: ACCESS.owner,
+    input: idInputSchema,
+    output: statementSchema,
+  },
+  reopenMonth: {
+    method: 'POST',
+    path: '/statements/:id/reopen',
+    summary: 'Reopen a closed month and reverse its royalty',
+    access: ACCESS.admin,
+    input: idInputSchema.extend({ reason: reasonSchema }),
+    output: statementSchema,
+  },
+  setRoyaltyReceived: {
+    method: 'PUT',
+    path: '/statements/:id/royalty-receipt',
+    summary: "Mark a statement's royalty as received in full, or remove that mark",
+    access: ACCESS.admin,
+    input: idInputSchema.extend({ isReceived: z.boolean() }),
+    output: statementSchema,
+  },
+  listRoyalties: {
+    method: 'GET',
+    path: '/royalties',
+    summary: "List each of the caller's branches with its royalty for a month",
+    access: ACCESS.manager,
+    input: pageInputSchema.extend({ month: monthSchema }),
+    output: createPageSchema(branchRoyaltySchema),
+  },
+  listMyShares: {
+    method: 'GET',
+    path: '/me/shares',
+    summary:
+      "List the profit of the caller's branches and their share of it by month or quarter, latest first",
+    access: ['investor'],
+    input: z.object({ branchId: idSchema.optional(), period: z.enum(SHARE_PERIODS).default('month') }),
+    output: createPageSchema(shareTotalSchema),
+  },
+} satisfies RouteTable;

@@ -12,3 +12,17 @@ export async function lockMonth(
   return tx.queryRow(sql`
     select exists (select 1 from closed_months where branch_id = ${branchId} and month = ${month}) as is_closed`);
 }
+
+/** The caller holds the month's exclusive lock. */
+export async function setMonthClosed(
+  tx: Transaction,
+  { branchId, month }: { branchId: string; month: string },
+  isClosed: boolean,
+): Promise<void> {
+  await tx.execute(
+    isClosed
+      ? sql`insert into closed_months (branch_id, month) values (${branchId}, ${month})`
+      : sql`delete from closed_months where branch_id = ${branchId} and month = ${month}`,
+  );
+  tx.markStale(['finance'], { branchId });
+}

@@ -19,16 +19,15 @@ export async function settleCommission(
   { previousVnd, currentVnd }: { previousVnd: number; currentVnd: number },
 ): Promise<void> {
   const rateColumn = sourceType === 'appointment' ? sql`service_commission_pct` : sql`product_commission_pct`;
-  const rate = await tx.findRow<{ percent: number }>(
-    previousVnd === 0
-      ? sql`select ${rateColumn} as percent from employees where user_id = ${employeeId}`
-      : sql`select percent from commission_entries where source_id = ${sourceId} order by id limit 1`,
-  );
-  if (!rate?.percent) return;
+  const { percent } = await tx.queryRow<{ percent: number | null }>(sql`
+    select coalesce(
+      (select percent from commission_entries where source_id = ${sourceId} limit 1),
+      (select ${rateColumn} from employees where user_id = ${employeeId} and ${previousVnd === 0})) as percent`);
+  if (!percent) return;
 
-  const amountVnd = applyPercent(currentVnd, rate.percent) - applyPercent(previousVnd, rate.percent);
+  const amountVnd = applyPercent(currentVnd, percent) - applyPercent(previousVnd, percent);
   await tx.execute(sql`
     insert into commission_entries (employee_id, branch_id, source_type, source_id, base_vnd, percent, amount_vnd, at)
     values (${employeeId}, ${branchId}, ${sourceType}, ${sourceId},
-      ${currentVnd - previousVnd}, ${rate.percent}, ${amountVnd}, ${tx.now})`);
+      ${currentVnd - previousVnd}, ${percent}, ${amountVnd}, ${tx.now})`);
 }

@@ -1,0 +1,112 @@
+import { ApiError } from '@/contract/api-error';
+import type { ParsedInput } from '@/contract/routes';
+import type { BranchMonth } from '@/contract/routes/payroll';
+import type { Statement, StatementFigures } from '@/contract/routes/statements';
+import { applyPercent } from '@/contract/rules/money';
+import { getLatestClosableMonth } from '@/contract/rules/statements';
+import { getMonthBounds } from '@/contract/rules/time';
+import type { Transaction } from '@/server/db/database';
+import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
+import type { Scope } from '@/server/http/scope';
+import { recordAudit } from '../audit/audit-log';
+import { getBranch } from '../catalog/branches';
+import { lockMonth, setMonthClosed } from '../finance/closed-months';
+import { postFinanceEntry } from '../finance/ledger';
+import { reverseSourceEntries } from '../finance/source-reversal';
+import { sendNotification } from '../notifications/send-notification';
+import { listBranchUserIds } from '../people/roles';
+import { calculateMonthFigures } from './figures';
+import { describeStatement } from './messages';
+import { getStatement, lockStatement } from './queries';
+
+/** Returns the statement's id, which a reopened month keeps, together with the royalty already received. */
+async function saveStatement(
+  tx: Transaction,
+  period: BranchMonth,
+  figures: StatementFigures,
+): Promise<string> {
+  const fields = { ...figures, lines: JSON.stringify(figures.lines), status: 'closed', closedAt: tx.now };
+  const { id } = await tx.queryRow<{ id: string }>(sql`
+    insert into statements ${toInsertValues({ ...period, ...fields })}
+    on conflict (branch_id, month) do update set ${toAssignments(fields)}
+    returning id`);
+
+  const shares = await tx.queryRows<{ investorId: string; percent: number }>(
+    sql`select investor_id, percent from investor_shares where branch_id = ${period.branchId} and percent > 0`,
+  );
+  for (const share of shares) {
+    const amountVnd = applyPercent(figures.profitVnd, share.percent);
+    await tx.execute(
+      sql`insert into statement_shares ${toInsertValues({ ...share, statementId: id, amountVnd })}`,
+    );
+  }
+  return id;
+}
+
+/** Audits the statement's new status, tells the branch's other owners and refreshes open screens. */
+async function recordStatusChange(
+  tx: Transaction,
+  statement: Statement,
+  byUserId: string,
+  note?: string,
+): Promise<void> {
+  const { id: refId, branchId, month, status } = statement;
+  const action = status === 'closed' ? 'month_closed' : 'month_reopened';
+  await recordAudit(tx, { action, byUserId, branchId, refId, after: month, note });
+  const ownerIds = await listBranchUserIds(tx, branchId, ['partner', 'investor']);
+  const userIds = ownerIds.filter((userId) => userId !== byUserId);
+  await sendNotification(tx, { userIds, kind: 'statement', refId, texts: describeStatement(statement) });
+  tx.markStale(['statements'], { branchId });
+}
+
+/** Open checklist items do not prevent the close: what they post later falls in the current month. */
+export async function closeMonth(tx: Transaction, scope: Scope, period: BranchMonth): Promise<Statement> {
+  const { branchId, month } = period;
+  scope.requireBranch(branchId);
+  await getBranch(tx, branchId);
+  if (month > getLatestClosableMonth(tx.now)) throw new ApiError('month_not_ended');
+  const { isClosed } = await lockMonth(tx, branchId, month, 'exclusive');
+  if (isClosed) throw new ApiError('month_closed', { month });
+
+  const figures = await calculateMonthFigures(tx, period);
+  const id = await saveStatement(tx, period, figures);
+  // Posted before the month is marked closed, so that the entry keeps its date.
+  if (figures.royaltyVnd > 0) {
+    await postFinanceEntry(tx, {
+      branchId,
+      kind: 'expense',
+      category: 'royalty',
+      amountVnd: figures.royaltyVnd,
+      date: getMonthBounds(month).lastDate,
+      sourceType: 'statement',
+      sourceId: id,
+      byUserId: scope.userId,
+    });
+  }
+  await setMonthClosed(tx, period, true);
+
+  const statement = await getStatement(tx, scope, id);
+  await recordStatusChange(tx, statement, scope.userId);
+  return statement;
+}
+
+export async function reopenMonth(
+  tx: Transaction,
+  scope: Scope,
+  { id, reason }: ParsedInput<'reopenMonth'>,
+): Promise<Statement> {
+  const current = await lockStatement(tx, scope, id);
+  if (current.status === 'reopened') return current;
+
+  // Reopened before the reversal, so that the reversal is dated in the statement's month.
+  await setMonthClosed(tx, current, false);
+  await reverseSourceEntries(tx, id, scope.userId);
+  await tx.execute(
+    sql`update statements set status = 'reopened', reopen_reason = ${reason} where id = ${id}`,
+  );
+  await tx.execute(sql`delete from statement_shares where statement_id = ${id}`);
+
+  const statement = await getStatement(tx, scope, id);
+  await recordStatusChange(tx, statement, scope.userId, reason);
+  return statement;
+}

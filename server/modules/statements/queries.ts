@@ -1,0 +1,44 @@
+import type { Statement } from '@/contract/routes/statements';
+import type { Db, Transaction } from '@/server/db/database';
+import { type Sql, sql } from '@/server/db/sql';
+import type { Scope } from '@/server/http/scope';
+import { lockMonth } from '../finance/closed-months';
+
+/** Selects from the alias `s`, within the caller's branches or the one named. Ends in a WHERE clause. */
+export function selectStatements(scope: Scope, branchId?: string): Sql {
+  return sql`
+    select s.id, s.branch_id, b.name as branch_name, s.month, s.status, s.lines, s.income_vnd, s.expense_vnd,
+      s.payroll_vnd, s.royalty_pct, s.royalty_vnd, s.profit_vnd, s.courses_owed_vnd, s.course_balance_vnd,
+      s.royalty_received_vnd, s.royalty_received_at, s.closed_at,
+      (select json_build_object('percent', percent, 'amountVnd', amount_vnd)
+        from statement_shares where statement_id = s.id and investor_id = ${scope.userId}) as my_share
+    from statements s
+    join branches b on b.id = s.branch_id
+    where ${scope.matchBranch(sql`s.branch_id`, branchId)}`;
+}
+
+export function getStatement(db: Db, scope: Scope, id: string): Promise<Statement> {
+  return db.queryRow(sql`${selectStatements(scope)} and s.id = ${id}`);
+}
+
+/** Locks the statement's month and returns the statement's current state. */
+export async function lockStatement(tx: Transaction, scope: Scope, id: string): Promise<Statement> {
+  const { branchId, month } = await getStatement(tx, scope, id);
+  await lockMonth(tx, branchId, month, 'exclusive');
+  return getStatement(tx, scope, id);
+}
+
+/** A deactivated branch is listed only for a month in which it has finance entries, or while it owes royalty. */
+export function selectBranchRoyalties(scope: Scope, month: string): Sql {
+  return sql`
+    select b.id, b.name as branch_name, s.id as statement_id, coalesce(s.royalty_vnd, 0) as royalty_vnd,
+      coalesce(s.royalty_received_vnd, 0) as royalty_received_vnd, earlier.due_vnd as earlier_due_vnd
+    from branches b
+    left join statements s on s.branch_id = b.id and s.month = ${month} and s.status = 'closed'
+    cross join lateral (
+      select coalesce(sum(royalty_vnd - royalty_received_vnd), 0) as due_vnd
+      from statements where branch_id = b.id and month < ${month} and status = 'closed') earlier
+    where ${scope.matchBranch(sql`b.id`)}
+      and (b.active or earlier.due_vnd > 0
+        or exists (select 1 from finance_totals where branch_id = b.id and month = ${month}))`;
+}
