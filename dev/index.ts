@@ -2,6 +2,8 @@ import { createApp } from '@/app/create-app';
 import { createDevicePushChannel } from '@/lib/push/device-push-channel';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createPollingPushChannel } from './stand-ins/polling-push-channel';
 
 // A phone reaches the API on the machine that serves its bundle.
 const bundlerHost =
@@ -11,6 +13,9 @@ registerRootComponent(
   createApp({
     apiUrl: `http://${bundlerHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
     crashReporter: { setRole: () => {}, recordError: (error) => console.warn('Crash report:', error) },
-    pushChannel: createDevicePushChannel(),
+    pushChannel: createPollingPushChannel({
+      platform: Platform.select({ ios: 'ios', android: 'android', default: 'web' }),
+      permissionState: createDevicePushChannel().permissionState,
+    }),
   }),
 );

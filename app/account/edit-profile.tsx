@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImageField } from '@/components/media/ImageField';
 import { DateField, TextField } from '@/components/ui/fields';
 import { FormScreen } from '@/components/ui/form';
 import { QueryScreen } from '@/components/ui/query-screen';
@@ -9,10 +10,10 @@ import { useProfile, useUpdateProfile } from '@/hooks/queries/profile';
 import { useToday } from '@/hooks/useNow';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
-function ProfileForm({ profile: { name, birthday } }: { profile: Profile }): ReactElement {
+function ProfileForm({ profile: { name, birthday, avatarUrl } }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const form = useSchemaForm(routes.updateProfile.input, { name, birthday });
+  const form = useSchemaForm(routes.updateProfile.input, { name, birthday, avatarUrl });
   const updateProfile = useUpdateProfile();
 
   return (
@@ -22,6 +23,13 @@ function ProfileForm({ profile: { name, birthday } }: { profile: Profile }): Rea
       mutation={updateProfile}
       onSubmit={updateProfile.mutate}
     >
+      <ImageField
+        control={form.control}
+        name="avatarUrl"
+        label={t('news.photo.avatar')}
+        avatarName={name}
+        isOptional
+      />
       <TextField
         control={form.control}
         name="name"

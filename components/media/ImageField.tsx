@@ -75,7 +75,7 @@ function ImageInput({ url, onChange, shape = 'wide', avatarName }: ImageInputPro
       {failure === 'denied' && (
         <Button
           variant="link"
-          label={t('inbox.openDeviceSettings')}
+          label={t('news.photo.openSettings')}
           onPress={() => void Linking.openSettings()}
         />
       )}

@@ -15,7 +15,7 @@ const CHANNELS = {
 };
 
 const EMAIL_FOOTERS: Record<Language, string> = {
-  vi: 'Senlam\nĐể ngừng nhận e-mail, mở Tài khoản > Cài đặt thông báo trong ứng dụng.',
+  vi: 'Senlam\nĐể ngừng nhận e-mail, mở Cá nhân > Cài đặt thông báo trong ứng dụng.',
   en: 'Senlam\nTo stop these e-mails, open Profile > Notification settings in the app.',
 };
 
