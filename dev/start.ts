@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
 import { spawnExpo } from '@/scripts/expo-cli';
+import { createPaymentGateway } from '@/server/adapters/payment';
 import { createLogger } from '@/server/logger';
 import { readSystemClock } from '@/server/open-database';
 import { runMain, stopOnSignal } from '@/server/run-main';
@@ -10,15 +12,24 @@ import { createDatabase, dropDatabase, getDatabaseUrl, hasDatabase, queryServer 
 import { loadSampleChain } from './sample/load-sample-chain';
 import { TEST_LOGINS } from './sample/people';
 import { createOutbox } from './stand-ins/outbox';
+import { createPaymentGatewayRouter } from './stand-ins/payment-gateway';
 
 const DATABASE_NAME = process.env.DEV_DATABASE ?? 'senlam_dev';
 const API_PORT = Number(process.env.PORT ?? 3000);
 const STAND_IN_PORT = API_PORT + 1;
 const APP_PORT = Number(process.env.APP_PORT ?? 8081);
+const PAYMENT_SECRET = 'senlam-development-payment-secret';
 
 // The outbox shows every sign-in code, so the servers are open to the local network only on request.
 const isOpenToPhones = process.argv.includes('--lan');
 const host = isOpenToPhones ? '0.0.0.0' : '127.0.0.1';
+
+/** The host name under which a browser, or a phone on the local network, reaches this machine. */
+function getPublicHost(): string {
+  if (!isOpenToPhones) return 'localhost';
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ?? 'localhost';
+}
 
 /** Loads under another name first, so that an interrupted load is never mistaken for a finished one. */
 async function prepareDatabase(): Promise<string> {
@@ -45,6 +56,7 @@ Test logins (any other mobile number signs up as a new customer):
 ${logins.join('\n')}
 
 Sign-in codes appear in this terminal and at http://localhost:${STAND_IN_PORT}
+Card orders open a test payment page with Pay and Decline.
 `);
 }
 
@@ -59,11 +71,18 @@ runMain(async () => {
   });
 
   const { sms, mail, router: outboxRouter } = createOutbox();
-  const standInServer = express().use(outboxRouter).listen(STAND_IN_PORT, host);
+  const paymentRouter = createPaymentGatewayRouter({
+    secret: PAYMENT_SECRET,
+    publicUrl: `http://${getPublicHost()}:${STAND_IN_PORT}`,
+    // In development the bundler serves the web app, not the API.
+    mapReturnUrl: (url) => url.replace(settings.PUBLIC_URL, `http://${getPublicHost()}:${APP_PORT}`),
+  });
+  const payments = createPaymentGateway({ url: `http://127.0.0.1:${STAND_IN_PORT}`, secret: PAYMENT_SECRET });
+  const standInServer = express().use(outboxRouter, paymentRouter).listen(STAND_IN_PORT, host);
   await once(standInServer, 'listening');
   const server = await startServer({
     settings,
-    adapters: { sms, mail },
+    adapters: { sms, mail, payments },
     clock: readSystemClock,
     logger: createLogger('warn'),
   });

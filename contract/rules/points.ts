@@ -1,6 +1,6 @@
 import { addLocalMonths } from './time';
 
-const VND_PER_EARNED_POINT = 10_000;
+export const VND_PER_EARNED_POINT = 10_000;
 const MAX_REDEEMED_SHARE = 0.5;
 const VALIDITY_MONTHS = 12;
 export const POINT_VALUE_VND = 100;
