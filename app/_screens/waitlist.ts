@@ -1,7 +1,11 @@
+import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
+import { WaitlistOfferScreen } from '../customer/waitlist-offer';
 
 export interface WaitlistParams {
   WaitlistOffer: { id: string };
 }
 
-export const waitlistScreens: ScreenTable<WaitlistParams> = {};
+export const waitlistScreens: ScreenTable<WaitlistParams> = {
+  WaitlistOffer: { component: WaitlistOfferScreen, path: 'waitlist/:id', access: ACCESS.signedIn },
+};

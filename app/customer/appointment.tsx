@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentCard } from '@/components/appointments/AppointmentCard';
 import { CancelAppointmentButton } from '@/components/appointments/CancelAppointmentButton';
+import { CustomerLinkRow } from '@/components/appointments/CustomerLinkRow';
 import { RescheduleButton } from '@/components/appointments/RescheduleButton';
 import { StaffActionsRow } from '@/components/appointments/StaffActionsRow';
 import { BookAgainButton } from '@/components/booking/BookAgainButton';
-import { Avatar } from '@/components/ui/avatar';
+import { TreatmentNotesSection } from '@/components/courses/TreatmentNotesSection';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow, ValueRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -29,28 +31,27 @@ function AppointmentDetail({ appointment }: { appointment: RouteOutput<'getAppoi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actors = useAppointmentActors(appointment);
-  const { customerId, customerName, branchPhone, note } = appointment;
+  const { courseId, branchPhone, note } = appointment;
   const isCustomer = actors.includes('customer');
+  const isDesk = actors.includes('desk');
 
   return (
     <>
       {appointment.needsHandover && <Notice message={t('booking.needsHandover')} />}
       <AppointmentCard appointment={appointment} />
       <RowGroup>
-        {!isCustomer && (
-          <ListRow
-            leading={<Avatar name={customerName} />}
-            title={formatPersonName(customerName)}
-            subtitle={t('booking.customer')}
-            onPress={
-              actors.includes('desk') && customerName
-                ? () => navigation.navigate('Customer', { id: customerId })
-                : undefined
-            }
-          />
-        )}
+        {!isCustomer && <CustomerLinkRow customer={appointment} canOpenProfile={isDesk} />}
         <ValueRow label={t('booking.therapist')} value={formatPersonName(appointment.therapistName)} />
-        <ValueRow label={t('booking.price')} value={formatVnd(appointment.priceVnd)} />
+        {courseId ? (
+          <ListRow
+            icon={Layers}
+            title={t('courses.courseVisit')}
+            subtitle={t('courses.prepaid', { amount: formatVnd(appointment.priceVnd) })}
+            onPress={isCustomer || isDesk ? () => navigation.navigate('Course', { id: courseId }) : undefined}
+          />
+        ) : (
+          <ValueRow label={t('booking.price')} value={formatVnd(appointment.priceVnd)} />
+        )}
         {note ? <ListRow title={t('common.note')} subtitle={note} /> : null}
       </RowGroup>
       {isCustomer && (
@@ -66,6 +67,7 @@ function AppointmentDetail({ appointment }: { appointment: RouteOutput<'getAppoi
           ) : null}
         </RowGroup>
       )}
+      <TreatmentNotesSection appointment={appointment} />
       <StaffActionsRow appointment={appointment} />
       {isCustomer && !isAwaitingService(appointment.status) && <BookAgainButton appointment={appointment} />}
       <RescheduleButton appointment={appointment} />

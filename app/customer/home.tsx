@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CoursesSection } from '@/components/home/CoursesSection';
 import { LastVisitSection } from '@/components/home/LastVisitSection';
 import { LeadingServicesSection } from '@/components/home/LeadingServicesSection';
 import { UpcomingSection } from '@/components/home/UpcomingSection';
+import { WaitlistSection } from '@/components/home/WaitlistSection';
 import { PointsBalanceButton } from '@/components/points/PointsBalanceButton';
 import { PromotionsSection } from '@/components/promotions/PromotionsSection';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -22,6 +24,8 @@ export function HomeScreen(): ReactElement {
       actions={<PointsBalanceButton />}
     >
       <UpcomingSection />
+      <WaitlistSection />
+      <CoursesSection />
       <PromotionsSection />
       <LastVisitSection />
       <LeadingServicesSection />

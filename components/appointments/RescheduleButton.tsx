@@ -38,7 +38,12 @@ function RescheduleSheet({
       // The desk often keeps the time and changes only the therapist.
       initialStartAt={booker === 'desk' ? startAt : undefined}
       mutation={reschedule}
-      onConfirm={(choice) => reschedule.mutate({ id, ...choice }, { onSuccess: finishMove })}
+      onConfirm={(choice) =>
+        reschedule.mutate(
+          { id, startAt: choice.startAt, therapistId: choice.therapistId },
+          { onSuccess: finishMove },
+        )
+      }
       onClose={onClose}
     />
   );

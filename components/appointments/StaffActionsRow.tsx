@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TreatmentNoteSheet } from '@/components/courses/TreatmentNoteSheet';
 import { WriteButton } from '@/components/ui/write-button';
 import type { Appointment } from '@/contract/routes/appointments';
 import {
@@ -10,6 +11,7 @@ import {
 } from '@/contract/rules/appointment-status';
 import { useCheckInAppointment, useSetAppointmentStatus } from '@/hooks/queries/appointments';
 import { useAppointmentActors } from '@/hooks/useAppointmentActors';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 
 interface NextStep {
@@ -24,8 +26,12 @@ const NEXT_STEPS: Partial<Record<AppointmentStatus, NextStep>> = {
   no_show: { status: 'confirmed', action: 'revive' },
 };
 
-/** The next step for the therapist or the desk, and the desk's check-in. Renders nothing when there is none. */
-export function StaffActionsRow({ appointment }: { appointment: Appointment }): ReactElement | null {
+interface StepButtonsProps {
+  appointment: Appointment;
+  onStatusChanged(appointment: Appointment): void;
+}
+
+function StepButtons({ appointment, onStatusChanged }: StepButtonsProps): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
   const actors = useAppointmentActors(appointment);
@@ -55,10 +61,26 @@ export function StaffActionsRow({ appointment }: { appointment: Appointment }): 
           variant={step.status === 'completed' ? 'success' : 'primary'}
           label={t(`booking.actions.${step.action}`)}
           mutation={setStatus}
-          onPress={() => setStatus.mutate({ id, status: step.status })}
+          onPress={() => setStatus.mutate({ id, status: step.status }, { onSuccess: onStatusChanged })}
           className="flex-1"
         />
       )}
     </View>
+  );
+}
+
+/** The next step for the therapist or the desk, and the desk's check-in. Renders nothing when there is none. */
+export function StaffActionsRow({ appointment }: { appointment: Appointment }): ReactElement {
+  const noteSheet = useDisclosure();
+  const isTherapist = useAppointmentActors(appointment).includes('therapist');
+
+  function promptForTreatmentNote({ status, courseId }: Appointment): void {
+    if (status === 'completed' && courseId && isTherapist) noteSheet.open();
+  }
+  return (
+    <>
+      <StepButtons appointment={appointment} onStatusChanged={promptForTreatmentNote} />
+      {noteSheet.isOpen && <TreatmentNoteSheet appointmentId={appointment.id} onClose={noteSheet.close} />}
+    </>
   );
 }

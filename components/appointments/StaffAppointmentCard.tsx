@@ -1,6 +1,7 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PreviousNoteNotice } from '@/components/courses/PreviousNoteNotice';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import type { Appointment } from '@/contract/routes/appointments';
@@ -21,6 +22,7 @@ export function StaffAppointmentCard({
         <StaffAppointmentRow appointment={appointment} showsDate={showsDate} />
       </View>
       {appointment.note ? <Notice tone="link" icon={StickyNote} message={appointment.note} /> : null}
+      <PreviousNoteNotice appointment={appointment} />
       <StaffActionsRow appointment={appointment} />
     </Card>
   );

@@ -26,6 +26,7 @@ export function StaffAppointmentRow({
       subtitle={joinDetails(
         showsDate && formatShortDate(toLocalDate(startAt)),
         serviceName,
+        appointment.courseId && t('courses.course'),
         getShortName(therapistName),
         checkedInAt && isAwaitingService(status) && t('booking.events.checked_in'),
       )}

@@ -1,8 +1,8 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DateSheet } from '@/components/ui/date-input';
 import { Notice } from '@/components/ui/notice';
@@ -10,26 +10,31 @@ import { QueryView } from '@/components/ui/query-view';
 import { Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { type MutationState, WriteButton } from '@/components/ui/write-button';
+import { AlternativesSection } from '@/components/waitlist/AlternativesSection';
 import type { AvailabilityQuery } from '@/contract/routes/slots';
-import { toLocalTime } from '@/contract/rules/time';
+import { toLocalDate, toLocalTime } from '@/contract/rules/time';
 import { useSlotDays, useSlots, useTherapists } from '@/hooks/queries/slots';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useWatchedBranch } from '@/hooks/useLiveUpdates';
 import { useToday } from '@/hooks/useNow';
 import { ConnectionError, describeError } from '@/lib/api/errors';
 import { formatMonthName, formatShortDate } from '@/lib/format';
+import { BranchSelect } from './BranchSelect';
 import { DateStrip } from './DateStrip';
 import { SlotGrid } from './SlotGrid';
 
 export interface SlotChoice {
+  branchId: string;
   startAt: string;
   /** Null for any therapist. */
   therapistId: string | null;
 }
 
 export interface SlotSheetProps {
-  /** Its `therapistId` is the initial choice. */
+  /** Its `branchId` and `therapistId` are the initial choice. */
   availability: AvailabilityQuery;
+  /** Offers the other branches from the start. Otherwise only a day without a free slot does. */
+  showsBranch?: boolean;
   /** The first day with a free slot when omitted. */
   initialDate?: string;
   initialStartAt?: string;
@@ -37,6 +42,8 @@ export interface SlotSheetProps {
   hasUnsavedChanges?: boolean;
   onConfirm(choice: SlotChoice): void;
   onClose(): void;
+  /** Above the days. */
+  header?: ReactNode;
   /** Under the times. */
   children?: ReactNode;
 }
@@ -44,26 +51,30 @@ export interface SlotSheetProps {
 /** Picks a day, a therapist and a time, for a new appointment or a move. */
 export function SlotSheet({
   availability,
+  showsBranch,
   initialDate,
   initialStartAt,
   mutation,
   hasUnsavedChanges,
   onConfirm,
   onClose,
+  header,
   children,
 }: SlotSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const calendar = useDisclosure();
+  const [branchId, setBranchId] = useState(availability.branchId);
   const [therapistId, setTherapistId] = useState(availability.therapistId);
   const [chosenDate, setChosenDate] = useState(initialDate);
   const [chosenStartAt, setChosenStartAt] = useState(initialStartAt);
-  useWatchedBranch(availability.branchId);
+  useWatchedBranch(branchId);
 
-  const therapists = useTherapists({ branchId: availability.branchId, serviceId: availability.serviceId });
-  const days = useSlotDays({ ...availability, therapistId });
+  const query = { ...availability, branchId, therapistId };
+  const therapists = useTherapists({ branchId, serviceId: availability.serviceId });
+  const days = useSlotDays(query);
   const date = chosenDate ?? days.data?.find((day) => day.hasFreeSlot)?.date ?? today;
-  const slots = useSlots({ ...availability, therapistId, date });
+  const slots = useSlots({ ...query, date });
 
   // After a lost reply the slot may be gone because this very booking took it, so the retry must stay possible.
   const isOutcomeUnknown = mutation.isPending || mutation.error instanceof ConnectionError;
@@ -75,6 +86,16 @@ export function SlotSheet({
   function selectSlot(slotDate: string, slotStartAt?: string): void {
     setChosenDate(slotDate);
     setChosenStartAt(slotStartAt);
+  }
+
+  function selectBranch(selectedBranchId: string): void {
+    if (selectedBranchId !== branchId) setTherapistId(undefined);
+    setBranchId(selectedBranchId);
+  }
+
+  function selectAlternative(slotBranchId: string, slotStartAt: string): void {
+    selectBranch(slotBranchId);
+    selectSlot(toLocalDate(slotStartAt), slotStartAt);
   }
 
   const therapistOptions = [
@@ -92,7 +113,7 @@ export function SlotSheet({
         }
         mutation={{ isPending: mutation.isPending, error: null }}
         isDisabled={!startAt}
-        onPress={() => startAt && onConfirm({ startAt, therapistId: therapistId ?? null })}
+        onPress={() => startAt && onConfirm({ branchId, startAt, therapistId: therapistId ?? null })}
       />
     </>
   );
@@ -107,6 +128,10 @@ export function SlotSheet({
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
     >
+      {header ? <View className="-my-3">{header}</View> : null}
+      {(showsBranch || branchId !== availability.branchId) && (
+        <BranchSelect branchId={branchId} onChange={selectBranch} />
+      )}
       <QueryView query={days}>
         {(windowDays) => (
           <>
@@ -118,17 +143,18 @@ export function SlotSheet({
               value={therapistId}
               onChange={setTherapistId}
             />
-            <QueryView
-              query={slots}
-              empty={{ icon: CalendarX, title: t('booking.noSlots'), description: t('booking.noSlotsHint') }}
-            >
-              {(daySlots) => (
-                <SlotGrid
-                  slots={daySlots}
-                  selectedStartAt={startAt}
-                  onSelect={(slotStartAt) => selectSlot(date, slotStartAt)}
-                />
-              )}
+            <QueryView query={slots}>
+              {(daySlots) =>
+                daySlots.length === 0 ? (
+                  <AlternativesSection query={{ ...query, date }} onSelect={selectAlternative} />
+                ) : (
+                  <SlotGrid
+                    slots={daySlots}
+                    selectedStartAt={startAt}
+                    onSelect={(slotStartAt) => selectSlot(date, slotStartAt)}
+                  />
+                )
+              }
             </QueryView>
             {children}
           </>

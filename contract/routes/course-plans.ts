@@ -17,8 +17,8 @@ const planFieldsSchema = z.object({
   sessions: z.int().min(1).max(MAX_COURSE_SESSIONS),
   priceVnd: priceSchema,
   validMonths: z.int().min(1).max(MAX_COURSE_VALID_MONTHS),
-  /** The least number of days between two visits; 0 sets none. */
-  minGapDays: z.int().min(0).max(MAX_COURSE_GAP_DAYS),
+  /** The least number of days between two visits; null or 0 sets none. */
+  minGapDays: z.int().min(0).max(MAX_COURSE_GAP_DAYS).nullable(),
   active: z.boolean(),
 });
 

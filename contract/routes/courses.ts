@@ -17,12 +17,10 @@ import { SERVICE_CATEGORIES } from './catalog';
 import { coursePlanRoutes } from './course-plans';
 import { treatmentNoteRoutes } from './treatment-notes';
 
-const courseStatusSchema = z.enum(['active', 'completed', 'expired', 'refunded']);
-
 const courseSchema = z.object({
   id: idSchema,
   name: z.string(),
-  status: courseStatusSchema,
+  status: z.enum(['active', 'completed', 'expired', 'refunded']),
   customerId: idSchema,
   customerName: z.string(),
   /** The selling branch. */
@@ -59,7 +57,6 @@ const courseAppointmentSchema = z.object({
   status: z.enum(APPOINTMENT_STATUSES),
   branchId: idSchema,
   branchName: z.string(),
-  priceVnd: z.int(),
 });
 export type CourseAppointment = z.output<typeof courseAppointmentSchema>;
 
@@ -76,8 +73,6 @@ const courseTotalsSchema = z.object({
 });
 export type CourseTotals = z.output<typeof courseTotalsSchema>;
 
-const courseQuerySchema = pageInputSchema.extend({ status: courseStatusSchema.optional() });
-
 export const coursesErrors = {
   course_used_up: 409,
   course_expired: 409,
@@ -87,13 +82,13 @@ export const coursesErrors = {
   consent_required: 409,
 } as const satisfies ErrorTable;
 
-export const courseQueryRoutes = {
+export const soldCourseRoutes = {
   listMyCourses: {
     method: 'GET',
     path: '/me/courses',
     summary: "List the caller's courses, newest first",
     access: ACCESS.signedIn,
-    input: courseQuerySchema,
+    input: pageInputSchema,
     output: createPageSchema(ownCourseSchema),
   },
   listCustomerCourses: {
@@ -101,7 +96,7 @@ export const courseQueryRoutes = {
     path: '/customers/:id/courses',
     summary: "List a customer's courses, which any branch serves",
     access: ACCESS.desk,
-    input: courseQuerySchema.extend({ id: idSchema }),
+    input: pageInputSchema.extend({ id: idSchema }),
     output: createPageSchema(courseSchema),
   },
   listBranchCourses: {
@@ -128,9 +123,6 @@ export const courseQueryRoutes = {
     input: z.object({ branchId: idSchema.optional(), month: monthSchema }),
     output: courseTotalsSchema,
   },
-} satisfies RouteTable;
-
-export const courseExtensionRoutes = {
   extendCourse: {
     method: 'POST',
     path: '/courses/:id/extend',
@@ -143,7 +135,6 @@ export const courseExtensionRoutes = {
 
 export const coursesRoutes = {
   ...coursePlanRoutes,
-  ...courseQueryRoutes,
-  ...courseExtensionRoutes,
+  ...soldCourseRoutes,
   ...treatmentNoteRoutes,
 } satisfies RouteTable;

@@ -27,7 +27,7 @@ export const treatmentNoteRoutes = {
   saveTreatmentNote: {
     method: 'PUT',
     path: '/appointments/:id/treatment-note',
-    summary: "Write the note of one's own course visit. `recordsConsent` records consent given in person",
+    summary: "Write the note of one's completed visit. `recordsConsent` records consent given in person",
     access: ACCESS.employee,
     input: idInputSchema.extend({ text: noteSchema.min(1), recordsConsent: z.boolean().default(false) }),
     output: treatmentNoteSchema,

@@ -89,10 +89,6 @@ export function canCheckIn(appointment: AppointmentState, now: Date): boolean {
   return isAwaitingService(appointment.status) && toLocalDate(appointment.startAt) <= toLocalDate(now);
 }
 
-export function canWriteTreatmentNote(status: AppointmentStatus): boolean {
-  return status === 'in_service' || status === 'completed';
-}
-
 export function getAppointmentActors(
   appointment: { customerId: string; therapistId: string },
   caller: { userId: string; isDesk: boolean },

@@ -45,10 +45,10 @@ export function getNextVisitDueDate(previousDate: string, minGapDays = 0): strin
 /** Whether every session fits into the validity at the least gap, counting 30 days a month. */
 export function canFinishInTime(plan: {
   sessions: number;
-  minGapDays: number;
+  minGapDays: number | null;
   validMonths: number;
 }): boolean {
-  return (plan.sessions - 1) * plan.minGapDays <= plan.validMonths * 30;
+  return (plan.sessions - 1) * (plan.minGapDays ?? 0) <= plan.validMonths * 30;
 }
 
 /** The open sessions that no appointment holds, and their value. */

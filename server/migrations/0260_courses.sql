@@ -6,7 +6,7 @@ create table course_plans (
   sessions integer not null check (sessions > 0),
   price_vnd bigint not null check (price_vnd >= 0),
   valid_months integer not null check (valid_months > 0),
-  min_gap_days integer not null default 0 check (min_gap_days >= 0),
+  min_gap_days integer check (min_gap_days >= 0),
   active boolean not null default true
 );
 

@@ -1,13 +1,12 @@
 import { sql } from '@/server/db/sql';
 import type { ServerModule } from '@/server/module';
 import { appointmentHandlers } from './appointment-handlers';
-import { courseExtensionHandlers, expireDueCourses } from './course-expiry';
 import { slotHandlers } from './slot-handlers';
 import { confirmDueAppointments, markNoShows } from './sweeps';
 
 export const bookingModule = {
-  handlers: { ...slotHandlers, ...appointmentHandlers, ...courseExtensionHandlers },
-  sweeps: [markNoShows, confirmDueAppointments, expireDueCourses],
+  handlers: { ...slotHandlers, ...appointmentHandlers },
+  sweeps: [markNoShows, confirmDueAppointments],
   ledgerChecks: [
     {
       name: 'appointment income',

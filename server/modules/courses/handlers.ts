@@ -1,34 +1,29 @@
-import type { Course, CourseAppointment, courseQueryRoutes, OwnCourse } from '@/contract/routes/courses';
+import { ApiError } from '@/contract/api-error';
+import type { Course, CourseAppointment, soldCourseRoutes, OwnCourse } from '@/contract/routes/courses';
 import { shiftMonth, toInstant } from '@/contract/rules/time';
 import { queryPage } from '@/server/db/pagination';
-import { matchOptional, type Sql, sql } from '@/server/db/sql';
+import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
-import { getCourse, selectCourses } from './queries';
+import { getCourse, lockCourse, selectCourses } from './queries';
 import { getCourseTotals } from './totals';
+import { extendCourse } from './validity';
 import { assertCourseVisible } from './visibility';
 
 const NEWEST_FIRST = { sortBy: 'createdAt', order: 'desc' } as const;
 
-/** The FROM and WHERE of one customer's courses (alias `course`). */
-function fromCustomerCourses(now: Date, customerId: string, status?: Course['status']): Sql {
-  return sql`
-    from (${selectCourses(now)}) course
-    where course.customer_id = ${customerId} and ${matchOptional(sql`course.status`, status)}`;
-}
-
-export const courseQueryHandlers: Handlers<typeof courseQueryRoutes> = {
+export const soldCourseHandlers: Handlers<typeof soldCourseRoutes> = {
   listMyCourses({ db, scope, input }) {
     const query = sql`
       select course.*, coalesce(
         (select a.branch_id from appointments a
           where a.course_id = course.id and a.status <> 'cancelled' order by a.start_at desc limit 1),
         course.branch_id) as last_branch_id
-      ${fromCustomerCourses(db.now, scope.userId, input.status)}`;
+      from (${selectCourses(db.now)} where c.customer_id = ${scope.userId}) course`;
     return queryPage<OwnCourse>(db, query, { ...input, ...NEWEST_FIRST });
   },
 
   listCustomerCourses: ({ db, input }) =>
-    queryPage<Course>(db, sql`select course.* ${fromCustomerCourses(db.now, input.id, input.status)}`, {
+    queryPage<Course>(db, sql`${selectCourses(db.now)} where c.customer_id = ${input.id}`, {
       ...input,
       ...NEWEST_FIRST,
     }),
@@ -50,12 +45,19 @@ export const courseQueryHandlers: Handlers<typeof courseQueryRoutes> = {
     const course = await getCourse(db, input.id);
     assertCourseVisible(scope, course);
     const appointments = await db.queryRows<CourseAppointment>(sql`
-      select a.id, a.start_at, a.status, a.branch_id, b.name as branch_name, a.price_vnd
+      select a.id, a.start_at, a.status, a.branch_id, b.name as branch_name
       from appointments a join branches b on b.id = a.branch_id
       where a.course_id = ${course.id} and a.status <> 'cancelled'
         and (a.customer_id = ${scope.userId} or ${scope.matchBranch(sql`a.branch_id`)})
       order by a.start_at`);
     return { ...course, appointments };
+  },
+
+  async extendCourse({ tx, scope, input }) {
+    const course = await lockCourse(tx, input.id);
+    if (!scope.hasBranch(course.branchId)) throw new ApiError('not_found');
+    await extendCourse(tx, course, input, scope.userId);
+    return getCourse(tx, course.id);
   },
 
   getCourseTotals: ({ db, scope, input }) =>

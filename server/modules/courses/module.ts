@@ -1,10 +1,12 @@
 import type { ServerModule } from '@/server/module';
-import { courseQueryHandlers } from './handlers';
+import { soldCourseHandlers } from './handlers';
 import { courseLedgerChecks } from './ledger-checks';
 import { coursePlanHandlers } from './plans';
 import { treatmentNoteHandlers } from './treatment-notes';
+import { expireDueCourses } from './validity';
 
 export const coursesModule = {
-  handlers: { ...coursePlanHandlers, ...courseQueryHandlers, ...treatmentNoteHandlers },
+  handlers: { ...coursePlanHandlers, ...soldCourseHandlers, ...treatmentNoteHandlers },
+  sweeps: [expireDueCourses],
   ledgerChecks: courseLedgerChecks,
 } satisfies ServerModule;

@@ -22,7 +22,17 @@ export async function sellCourse(tx: Transaction, sale: CourseSale): Promise<str
   const { name, serviceId, sessions, minGapDays, validMonths } = await getCoursePlanOnSale(tx, planId);
   const expiresOn = getCourseExpiry(tx.now, validMonths);
   const [courseId] = await openCourses(tx, { type: 'sold', branchId, byUserId }, [
-    { customerId, planId, name, serviceId, sessions, sessionsUsed: 0, priceVnd, minGapDays, expiresOn },
+    {
+      customerId,
+      planId,
+      name,
+      serviceId,
+      sessions,
+      sessionsUsed: 0,
+      priceVnd,
+      minGapDays: minGapDays ?? 0,
+      expiresOn,
+    },
   ]);
   if (!courseId) throw new Error(`no course was inserted for planId ${planId}`);
   await linkCustomerToBranch(tx, customerId, branchId);

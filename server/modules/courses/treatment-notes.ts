@@ -1,7 +1,6 @@
 import { ApiError } from '@/contract/api-error';
 import type { Appointment } from '@/contract/routes/appointments';
 import type { TreatmentConsent, TreatmentNote, treatmentNoteRoutes } from '@/contract/routes/treatment-notes';
-import { canWriteTreatmentNote } from '@/contract/rules/appointment-status';
 import type { Db, Transaction } from '@/server/db/database';
 import { type Sql, sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
@@ -62,7 +61,7 @@ export const treatmentNoteHandlers: Handlers<typeof treatmentNoteRoutes> = {
 
   async saveTreatmentNote({ tx, scope, input }) {
     const { customerId, branchId, status } = await getCourseVisit(tx, input.id, matchOwnVisit(scope));
-    if (!canWriteTreatmentNote(status)) throw new ApiError('invalid_transition');
+    if (status !== 'completed') throw new ApiError('invalid_transition');
     await lockActiveUser(tx, customerId);
     if (input.recordsConsent) await recordConsent(tx, customerId, scope.userId);
     if (!(await getConsent(tx, customerId)).givenAt) throw new ApiError('consent_required');

@@ -59,7 +59,7 @@ export default {
   chooseDate: 'Choose a date',
   noServices: 'No services yet',
   noSlots: 'No free times on this day',
-  noSlotsHint: 'Try another day or therapist.',
+  service: 'Service',
   therapist: 'Therapist',
   anyTherapist: 'Any therapist',
   confirmSlot: 'Confirm · {{date}}, {{time}}',

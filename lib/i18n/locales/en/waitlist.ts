@@ -18,7 +18,7 @@ export default {
   offer: '{{time}} is free. It goes to whoever books first.',
   bookSlot: 'Book {{time}}',
   date: 'Date',
-  service: 'Service',
+  seeOtherTimes: 'See other times',
   ended: 'You are no longer waiting for this day',
   endedHint: 'You have booked or left the waitlist, or the day has passed.',
   errors: {

@@ -62,7 +62,7 @@ export default {
   chooseDate: 'Chọn ngày',
   noServices: 'Chưa có dịch vụ',
   noSlots: 'Ngày này không còn giờ trống',
-  noSlotsHint: 'Hãy thử ngày hoặc kỹ thuật viên khác.',
+  service: 'Dịch vụ',
   therapist: 'Kỹ thuật viên',
   anyTherapist: 'Kỹ thuật viên bất kỳ',
   confirmSlot: 'Xác nhận · {{date}}, {{time}}',

@@ -21,7 +21,7 @@ export default {
   offer: 'Giờ {{time}} đang trống. Ai đặt trước sẽ được nhận.',
   bookSlot: 'Đặt lúc {{time}}',
   date: 'Ngày',
-  service: 'Dịch vụ',
+  seeOtherTimes: 'Xem giờ khác',
   ended: 'Bạn không còn chờ ngày này',
   endedHint: 'Bạn đã đặt lịch, đã rời danh sách chờ hoặc ngày đó đã qua.',
   errors: {
