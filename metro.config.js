@@ -1,8 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const config = getDefaultConfig(__dirname);
+// The web app serves the QR reader's WebAssembly itself.
+config.resolver.assetExts.push('wasm');
+
 // NativeWind's default rem of 14 would draw everything an eighth smaller on a phone than in a browser.
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,
   disableTypeScriptGeneration: true,

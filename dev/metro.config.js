@@ -4,6 +4,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
   input: '../global.css',

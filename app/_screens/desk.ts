@@ -1,7 +1,11 @@
+import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
+import { FrontDeskScreen } from '../desk/front-desk';
 
 export interface DeskParams {
   FrontDesk: undefined;
 }
 
-export const deskScreens: ScreenTable<DeskParams> = {};
+export const deskScreens: ScreenTable<DeskParams> = {
+  FrontDesk: { component: FrontDeskScreen, path: 'desk', access: ACCESS.desk },
+};
