@@ -5,12 +5,14 @@ import type { RouteTable } from '../route';
 import {
   createPageSchema,
   dateSchema,
+  idInputSchema,
   idSchema,
   nameSchema,
   pageInputSchema,
   percentSchema,
   phoneSchema,
   priceSchema,
+  searchSchema,
 } from '../schemas';
 
 export const DEFAULT_ANNUAL_LEAVE_DAYS = 12;
@@ -27,6 +29,15 @@ export const employmentSchema = z.object({
   serviceCommissionPct: percentSchema,
   productCommissionPct: percentSchema,
 });
+export type Employment = z.output<typeof employmentSchema>;
+
+export const newEmployeeSchema = employmentSchema.extend({
+  phone: phoneSchema,
+  name: nameSchema,
+  annualLeaveDays: leaveDaysSchema.default(DEFAULT_ANNUAL_LEAVE_DAYS),
+  serviceCommissionPct: percentSchema.default(0),
+  productCommissionPct: percentSchema.default(0),
+});
 
 export const employeeSchema = employmentSchema.extend({
   /** Equal to `userId`. */
@@ -35,6 +46,7 @@ export const employeeSchema = employmentSchema.extend({
   name: z.string(),
   phone: z.string().nullable(),
   avatarUrl: z.string().nullable(),
+  branchName: z.string(),
   /** The last day of an employment that has ended. */
   endDate: dateSchema.nullable(),
 });
@@ -48,22 +60,19 @@ export const employeesRoutes = {
     path: '/employees',
     summary: "List the staff of the caller's branches",
     access: ACCESS.manager,
-    input: pageInputSchema.extend({ branchId: idSchema.optional() }),
+    input: pageInputSchema.extend({
+      branchId: idSchema.optional(),
+      q: searchSchema.optional(),
+      status: z.enum(['current', 'former']).optional(),
+    }),
     output: createPageSchema(employeeSchema),
   },
-  createEmployee: {
-    method: 'POST',
-    path: '/employees',
-    summary: 'Employ a person at a branch and grant them the employee role',
+  getEmployee: {
+    method: 'GET',
+    path: '/employees/:id',
+    summary: 'Read a current or former employee',
     access: ACCESS.manager,
-    status: 201,
-    input: employmentSchema.extend({
-      phone: phoneSchema,
-      name: nameSchema,
-      annualLeaveDays: leaveDaysSchema.default(DEFAULT_ANNUAL_LEAVE_DAYS),
-      serviceCommissionPct: percentSchema.default(0),
-      productCommissionPct: percentSchema.default(0),
-    }),
+    input: idInputSchema,
     output: employeeSchema,
   },
 } satisfies RouteTable;

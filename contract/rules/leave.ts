@@ -26,8 +26,13 @@ export interface LeavePeriod extends DatePeriod {
   halfDayPart: HalfDayPart;
 }
 
+export interface LeaveCost {
+  year: number;
+  days: number;
+}
+
 /** Half-open. */
-export interface TimeRange {
+interface TimeRange {
   startAt: Date;
   endAt: Date;
 }
@@ -48,10 +53,7 @@ export function getYear(date: string): number {
 }
 
 /** The days that `period` costs in each calendar year; empty when it holds no working day. */
-export function getLeaveCosts(
-  period: LeavePeriod,
-  holidayDates: readonly string[],
-): { year: number; days: number }[] {
+export function getLeaveCosts(period: LeavePeriod, holidayDates: readonly string[]): LeaveCost[] {
   const years = listWorkingDates(period.startDate, period.endDate, holidayDates).map(getYear);
   const daysPerDate = period.halfDay ? 0.5 : 1;
   return [...new Set(years)].map((year) => ({
@@ -72,16 +74,33 @@ export function getLeaveRange(period: LeavePeriod): TimeRange {
   return period.halfDayPart === 'morning' ? { ...range, endAt: splitAt } : { ...range, startAt: splitAt };
 }
 
+export function isLeaveOverlapping(first: LeavePeriod, second: LeavePeriod): boolean {
+  const [firstRange, secondRange] = [getLeaveRange(first), getLeaveRange(second)];
+  return firstRange.startAt < secondRange.endAt && secondRange.startAt < firstRange.endAt;
+}
+
 export function getEarliestLeaveDate(type: LeaveType, now: Date): string {
   return addDays(toLocalDate(now), type === 'sick' ? -SICK_LEAVE_BACKDATE_DAYS : 0);
 }
 
-/** A manager is the `requester` of their own leave, so nobody decides their own request. */
-export type LeaveActor = 'requester' | 'approver';
+/** A caller's relation to one request. `system` withdraws leave when an employment ends. */
+export type LeaveActor = 'requester' | 'approver' | 'system';
 
-const TRANSITIONS: Record<LeaveStatus, Partial<Record<LeaveStatus, LeaveActor>>> = {
-  pending: { approved: 'approver', rejected: 'approver', withdrawn: 'requester' },
-  approved: { withdrawn: 'approver' },
+/** For a user who can read `request`. A manager is the `requester` of their own leave, so cannot decide it. */
+export function getLeaveActor(request: { employeeId: string }, userId: string): LeaveActor {
+  return request.employeeId === userId ? 'requester' : 'approver';
+}
+
+export function canDecideLeave(
+  request: { employeeId: string; status: LeaveStatus },
+  userId: string,
+): boolean {
+  return request.status === 'pending' && getLeaveActor(request, userId) === 'approver';
+}
+
+const TRANSITIONS: Record<LeaveStatus, Partial<Record<LeaveStatus, LeaveActor[]>>> = {
+  pending: { approved: ['approver'], rejected: ['approver'], withdrawn: ['requester', 'system'] },
+  approved: { withdrawn: ['approver', 'system'] },
   rejected: {},
   withdrawn: {},
 };
@@ -94,7 +113,7 @@ export function checkLeaveTransition(
   now: Date,
 ): 'forbidden' | 'invalid_transition' | null {
   if (actor === 'requester' && status !== 'withdrawn') return 'forbidden';
-  if (TRANSITIONS[request.status][status] !== actor) return 'invalid_transition';
+  if (!TRANSITIONS[request.status][status]?.includes(actor)) return 'invalid_transition';
   const hasBegun = request.status === 'approved' && getLeaveRange(request).startAt <= now;
   return hasBegun ? 'invalid_transition' : null;
 }

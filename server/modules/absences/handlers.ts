@@ -1,31 +1,79 @@
-import { ApiError } from '@/contract/api-error';
-import type { absencesRoutes } from '@/contract/routes/absences';
-import type { RoleAssignment } from '@/contract/routes/roles';
+import type { absencesRoutes, Handover } from '@/contract/routes/absences';
+import { queryPage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
 import { handOverAppointments } from '../booking/handover';
+import { SELECT_APPOINTMENTS } from '../booking/queries';
 import { updateBranch } from '../catalog/branches';
-import { recordEmploymentEnd } from '../people/employees';
-import { canManageRole, removeRole, SELECT_ROLE_ASSIGNMENTS } from '../people/roles';
+import { lockUser } from '../people/users';
+import { createAbsence, deleteAbsence } from '../rota/absences';
+import { createClosure, deleteClosure } from '../rota/closures';
+import { getRota, saveRota } from '../rota/rotas';
+import { handOverForClosure } from './closure-handover';
+import { createEmployee, deleteRoleAssignment, endEmployment, updateEmployee } from './employment';
+import { getLeaveImpact } from './leave-impact';
+import { setLeaveRequestStatus } from './leave-status';
 
 export const absencesHandlers: Handlers<typeof absencesRoutes> = {
+  listHandovers({ db, scope, input }) {
+    const query = sql`
+      select appointment.*, (select phone from users where id = customer_id) as customer_phone
+      from (${SELECT_APPOINTMENTS}) appointment
+      where needs_handover and ${scope.matchBranch(sql`branch_id`, input.branchId)}`;
+    return queryPage<Handover>(db, query, { ...input, sortBy: 'startAt', order: 'asc' });
+  },
+
   async updateBranch({ tx, scope, input }) {
     const branch = await updateBranch(tx, input);
     await handOverAppointments(tx, { branchId: branch.id, byUserId: scope.userId });
     return branch;
   },
 
-  async deleteRoleAssignment({ tx, scope, input }) {
-    const assignment = await tx.queryRow<RoleAssignment>(sql`
-      ${SELECT_ROLE_ASSIGNMENTS} where r.id = ${input.id} and ${scope.matchBranch(sql`r.branch_id`)}`);
-    if (!canManageRole(scope, assignment)) throw new ApiError('forbidden');
-    await removeRole(tx, assignment, scope.userId);
-
-    const { role, userId, branchId } = assignment;
-    if (role === 'employee' && branchId) {
-      await recordEmploymentEnd(tx, userId, branchId);
-      await handOverAppointments(tx, { branchId, therapistId: userId, byUserId: scope.userId });
-    }
-    return assignment;
+  async createClosure({ tx, scope, input }) {
+    const closure = await createClosure(tx, scope, input);
+    await handOverForClosure(tx, closure, scope.userId);
+    return closure;
   },
+
+  async deleteClosure({ tx, scope, input }) {
+    const closure = await deleteClosure(tx, scope, input.id);
+    await handOverForClosure(tx, closure, scope.userId);
+    return closure;
+  },
+
+  createEmployee: ({ tx, scope, input }) => createEmployee(tx, scope, input),
+  updateEmployee: ({ tx, scope, input }) => updateEmployee(tx, scope, input),
+  endEmployment: ({ tx, scope, input }) => endEmployment(tx, scope, input.id),
+  deleteRoleAssignment: ({ tx, scope, input }) => deleteRoleAssignment(tx, scope, input.id),
+
+  async updateRota({ tx, scope, input }) {
+    await lockUser(tx, input.id);
+    const rota = await getRota(tx, scope, input.id);
+    await saveRota(tx, input);
+    await handOverAppointments(tx, { branchId: rota.branchId, therapistId: rota.id, byUserId: scope.userId });
+    return { ...rota, ...input };
+  },
+
+  async createAbsence({ tx, scope, input }) {
+    await lockUser(tx, input.employeeId);
+    const { id: therapistId, branchId } = await getRota(tx, scope, input.employeeId);
+    const absence = await createAbsence(tx, input);
+    const counts = await handOverAppointments(tx, {
+      branchId,
+      therapistId,
+      period: absence,
+      byUserId: scope.userId,
+    });
+    return { ...absence, ...counts };
+  },
+
+  async deleteAbsence({ tx, scope, input }) {
+    const { branchId, ...absence } = await deleteAbsence(tx, scope, input.id);
+    const therapistId = absence.employeeId;
+    await handOverAppointments(tx, { branchId, therapistId, period: absence, byUserId: scope.userId });
+    return absence;
+  },
+
+  getLeaveImpact: ({ db, scope, input }) => getLeaveImpact(db, scope, input.id),
+  setLeaveRequestStatus: ({ tx, scope, input }) => setLeaveRequestStatus(tx, scope, input),
 };

@@ -1,35 +1,52 @@
 import { ACCESS } from '@/contract/access';
+import type { HandoverCounts } from '@/contract/routes/absences';
 import type { Appointment } from '@/contract/routes/appointments';
+import type { DatePeriod } from '@/contract/rules/leave';
 import { findFreeTherapistIds } from '@/contract/rules/slots';
-import { toLocalDate } from '@/contract/rules/time';
-import type { Transaction } from '@/server/db/database';
+import { formatDateTime, toLocalDate } from '@/contract/rules/time';
+import type { Db, Transaction } from '@/server/db/database';
 import { matchOptional, sql } from '@/server/db/sql';
 import { sendNotification } from '../notifications/send-notification';
 import { listBranchUserIds } from '../people/roles';
 import { isBookable, loadCalendar, lockBranchCalendar } from './calendar';
 import { recordAppointmentEvent } from './events';
 import { describeAppointment } from './messages';
-import { matchStartDates, SELECT_APPOINTMENTS } from './queries';
+import { getAppointment, matchStartDates, SELECT_APPOINTMENTS } from './queries';
 
 interface WorkingTimeChange {
   branchId: string;
+  /** Omitted when the change concerns every therapist. */
   therapistId?: string;
-  firstDate?: string;
-  lastDate?: string;
+  /** Omitted when the change has no end. */
+  period?: DatePeriod;
   byUserId: string;
 }
 
-async function findAvailableTherapistIds(tx: Transaction, appointment: Appointment): Promise<string[]> {
-  const { branchId, serviceId, startAt } = appointment;
+/**
+ * Who can serve `appointment`: its own therapist, or else a free colleague if the customer chose nobody.
+ * `absentTherapistId` previews an absence that is not stored yet.
+ */
+export async function findServingTherapistId(
+  db: Db,
+  appointment: Appointment,
+  absentTherapistId?: string,
+): Promise<string | undefined> {
+  const { branchId, serviceId, therapistId, startAt } = appointment;
   const date = toLocalDate(startAt);
-  const calendar = await loadCalendar(tx, {
+  const calendar = await loadCalendar(db, {
     branchId,
     serviceId,
     firstDate: date,
     lastDate: date,
     moving: appointment,
   });
-  return isBookable(calendar) ? findFreeTherapistIds(calendar, startAt, calendar.durationMin) : [];
+  if (!isBookable(calendar)) return undefined;
+
+  const freeIds = findFreeTherapistIds(calendar, startAt, calendar.durationMin).filter(
+    (id) => id !== absentTherapistId,
+  );
+  if (freeIds.includes(therapistId)) return therapistId;
+  return appointment.anyTherapist ? freeIds[0] : undefined;
 }
 
 async function assignTherapist(
@@ -41,12 +58,8 @@ async function assignTherapist(
   await tx.execute(
     sql`update appointments set therapist_id = ${therapistId}, needs_handover = false where id = ${previous.id}`,
   );
-  await recordAppointmentEvent(tx, {
-    type: 'reassigned',
-    appointment: { ...previous, therapistId },
-    previous,
-    byUserId,
-  });
+  const appointment = await getAppointment(tx, previous.id);
+  await recordAppointmentEvent(tx, { type: 'reassigned', appointment, previous, byUserId });
 }
 
 async function setNeedsHandover(
@@ -54,49 +67,79 @@ async function setNeedsHandover(
   appointment: Appointment,
   needsHandover: boolean,
 ): Promise<void> {
-  if (appointment.needsHandover === needsHandover) return;
   const { id: refId, branchId, customerId } = appointment;
   await tx.execute(sql`update appointments set needs_handover = ${needsHandover} where id = ${refId}`);
+  const texts = describeAppointment(needsHandover ? 'needs_handover' : 'handover_cleared', appointment);
+  await sendNotification(tx, {
+    userIds: [customerId],
+    smsUserIds: [customerId],
+    kind: 'appointment',
+    refId,
+    texts,
+  });
   tx.markStale(['appointments'], { userIds: [customerId], branchId });
-  if (!needsHandover) return;
+}
 
-  const texts = describeAppointment('needs_handover', appointment);
-  await sendNotification(tx, { userIds: [customerId], kind: 'appointment', refId, texts });
-  const deskUserIds = await listBranchUserIds(tx, branchId, ACCESS.desk);
-  await sendNotification(tx, { userIds: deskUserIds, kind: 'handover', refId, texts });
+/** Sends one notification for all of `flaggedAppointments`, which are of one branch and in start order. */
+async function notifyDesk(tx: Transaction, flaggedAppointments: Appointment[]): Promise<void> {
+  const [earliest] = flaggedAppointments;
+  if (!earliest) return;
+  const { branchId, branchName } = earliest;
+  const count = flaggedAppointments.length;
+  const start = formatDateTime(earliest.startAt);
+  await sendNotification(tx, {
+    userIds: await listBranchUserIds(tx, branchId, ACCESS.desk),
+    kind: 'handover',
+    branchId,
+    texts: {
+      vi: { title: `${count} lịch hẹn cần sắp xếp lại`, body: `${branchName} · từ ${start}` },
+      en: {
+        title: count === 1 ? '1 appointment needs rearranging' : `${count} appointments need rearranging`,
+        body: `${branchName} · from ${start}`,
+      },
+    },
+  });
+}
+
+/** Includes colleagues' flagged appointments, which the therapist may be able to take once time is given back. */
+function lockAffectedAppointments(
+  tx: Transaction,
+  { branchId, therapistId, period }: WorkingTimeChange,
+): Promise<Appointment[]> {
+  return tx.queryRows(sql`
+    ${SELECT_APPOINTMENTS}
+    where a.branch_id = ${branchId} and a.status in ('pending', 'confirmed') and a.end_at > ${tx.now}
+      and ${matchStartDates(period?.startDate ?? toLocalDate(tx.now), period?.endDate)}
+      and (${matchOptional(sql`a.therapist_id`, therapistId)} or a.needs_handover)
+    order by a.start_at, a.id
+    for no key update of a`);
 }
 
 /**
  * Call after writing any change to working time. Of the appointments that can no longer be served, those
- * booked with "any therapist" go to a free colleague and the rest are flagged for the desk.
+ * booked with "any therapist" go to a free colleague and the rest are flagged for the desk. A flagged
+ * appointment that can be served again loses its flag.
  */
 export async function handOverAppointments(
   tx: Transaction,
   change: WorkingTimeChange,
-): Promise<{ reassignedCount: number; flaggedCount: number }> {
+): Promise<HandoverCounts> {
   await lockBranchCalendar(tx, change.branchId);
-  const appointments = await tx.queryRows<Appointment>(sql`
-    ${SELECT_APPOINTMENTS}
-    where a.branch_id = ${change.branchId} and a.status in ('pending', 'confirmed') and a.end_at > ${tx.now}
-      and ${matchStartDates(change.firstDate ?? toLocalDate(tx.now), change.lastDate)}
-      and ${matchOptional(sql`a.therapist_id`, change.therapistId)}
-    order by a.start_at, a.id
-    for no key update of a`);
+  const flaggedAppointments: Appointment[] = [];
+  let reassignedCount = 0;
 
-  const result = { reassignedCount: 0, flaggedCount: 0 };
-  for (const appointment of appointments) {
-    const therapistIds = await findAvailableTherapistIds(tx, appointment);
-    const [colleagueId] = therapistIds;
-    if (therapistIds.includes(appointment.therapistId)) {
-      await setNeedsHandover(tx, appointment, false);
-    } else if (appointment.anyTherapist && colleagueId) {
-      await assignTherapist(tx, appointment, colleagueId, change.byUserId);
-      result.reassignedCount += 1;
-    } else {
-      await setNeedsHandover(tx, appointment, true);
-      result.flaggedCount += 1;
+  for (const appointment of await lockAffectedAppointments(tx, change)) {
+    const therapistId = await findServingTherapistId(tx, appointment);
+    const needsHandover = therapistId === undefined;
+    if (therapistId && therapistId !== appointment.therapistId) {
+      await assignTherapist(tx, appointment, therapistId, change.byUserId);
+      reassignedCount += 1;
+    } else if (needsHandover !== appointment.needsHandover) {
+      await setNeedsHandover(tx, appointment, needsHandover);
+      if (needsHandover) flaggedAppointments.push(appointment);
     }
   }
-  tx.markStale(['slots'], { branchId: change.branchId });
-  return result;
+  await notifyDesk(tx, flaggedAppointments);
+  tx.markStale(['slots', 'rota'], { branchId: change.branchId });
+  return { reassignedCount, flaggedCount: flaggedAppointments.length };
 }

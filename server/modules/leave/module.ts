@@ -1,3 +1,4 @@
 import type { ServerModule } from '@/server/module';
+import { leaveHandlers } from './handlers';
 
-export const leaveModule = { handlers: {} } satisfies ServerModule;
+export const leaveModule = { handlers: leaveHandlers } satisfies ServerModule;

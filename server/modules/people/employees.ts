@@ -1,22 +1,47 @@
 import { ApiError } from '@/contract/api-error';
 import type { ParsedInput } from '@/contract/routes';
-import type { Employee } from '@/contract/routes/employees';
+import type { Employee, Employment } from '@/contract/routes/employees';
+import type { RoleAssignment } from '@/contract/routes/roles';
 import { toLocalDate } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
 import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { recordAudit } from '../audit/audit-log';
-import { grantRole } from './roles';
-import { findOrCreateUser } from './users';
+import { grantRole, removeRole, SELECT_ROLE_ASSIGNMENTS } from './roles';
+import { findOrCreateUser, lockUser } from './users';
+
+const AUDITED_FIELDS = [
+  { field: 'job', action: 'job_changed' },
+  { field: 'baseSalaryVnd', action: 'salary_changed' },
+  { field: 'serviceCommissionPct', action: 'commission_changed' },
+  { field: 'productCommissionPct', action: 'product_commission_changed' },
+  { field: 'annualLeaveDays', action: 'leave_allowance_changed' },
+] as const;
 
 export const SELECT_EMPLOYEES = sql`
-  select e.user_id as id, e.*, u.name, u.phone, u.avatar_url
+  select e.user_id as id, e.*, u.name, u.phone, u.avatar_url,
+    (select name from branches where id = e.branch_id) as branch_name
   from employees e join users u on u.id = e.user_id`;
 
 export function getEmployee(db: Db, scope: Scope, userId: string): Promise<Employee> {
   return db.queryRow(
     sql`${SELECT_EMPLOYEES} where e.user_id = ${userId} and ${scope.matchBranch(sql`e.branch_id`)}`,
   );
+}
+
+/** Locks the user and returns their current employee record. */
+export async function lockEmployee(tx: Transaction, scope: Scope, userId: string): Promise<Employee> {
+  await lockUser(tx, userId);
+  return getEmployee(tx, scope, userId);
+}
+
+export function getEmployeeRole(db: Db, userId: string): Promise<RoleAssignment> {
+  return db.queryRow(sql`${SELECT_ROLE_ASSIGNMENTS} where r.user_id = ${userId} and r.role = 'employee'`);
+}
+
+function markEmployeeStale(tx: Transaction, userId: string, branchId: string): void {
+  tx.markStale(['employees', 'leave', 'slots'], { branchId });
+  tx.markStale(['profile'], { userIds: [userId] });
 }
 
 /** Also rehires someone whose employment has ended. */
@@ -44,14 +69,44 @@ export async function hireEmployee(
     subjectUserId: userId,
     after: employment.baseSalaryVnd,
   });
-  tx.markStale(['employees', 'slots'], { branchId });
-  tx.markStale(['profile'], { userIds: [userId] });
+  markEmployeeStale(tx, userId, branchId);
   return getEmployee(tx, scope, userId);
+}
+
+/** `previous` comes from `lockEmployee`. A new `branchId` also moves the employee role. */
+export async function updateEmployment(
+  tx: Transaction,
+  scope: Scope,
+  previous: Employee,
+  changes: Partial<Employment>,
+): Promise<Employee> {
+  const { userId } = previous;
+  const { branchId = previous.branchId } = changes;
+  const byUserId = scope.userId;
+
+  if (branchId !== previous.branchId) {
+    scope.requireBranch(branchId);
+    await removeRole(tx, await getEmployeeRole(tx, userId), byUserId);
+    await grantRole(tx, { userId, role: 'employee', branchId }, byUserId);
+    markEmployeeStale(tx, userId, previous.branchId);
+  }
+  await tx.execute(
+    sql`update employees set ${toAssignments({ ...changes, branchId })} where user_id = ${userId}`,
+  );
+
+  const employee = await getEmployee(tx, scope, userId);
+  for (const { field, action } of AUDITED_FIELDS) {
+    const [before, after] = [previous[field], employee[field]];
+    if (before === after) continue;
+    await recordAudit(tx, { action, byUserId, branchId, subjectUserId: userId, before, after });
+  }
+  markEmployeeStale(tx, userId, branchId);
+  return employee;
 }
 
 /** Makes today the last day of the employment. */
 export async function recordEmploymentEnd(tx: Transaction, userId: string, branchId: string): Promise<void> {
   await tx.execute(sql`
     update employees set end_date = ${toLocalDate(tx.now)} where user_id = ${userId} and end_date is null`);
-  tx.markStale(['employees', 'slots'], { branchId });
+  markEmployeeStale(tx, userId, branchId);
 }

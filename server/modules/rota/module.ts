@@ -1,3 +1,13 @@
+import type { rotaRoutes } from '@/contract/routes/rota';
+import type { Handlers } from '@/server/http/handler';
 import type { ServerModule } from '@/server/module';
+import { listClosures } from './closures';
+import { getRota, listRotas } from './rotas';
 
-export const rotaModule = { handlers: {} } satisfies ServerModule;
+const handlers: Handlers<typeof rotaRoutes> = {
+  listRotas: ({ db, scope, input }) => listRotas(db, scope, input),
+  getRota: ({ db, scope, input }) => getRota(db, scope, input.id),
+  listClosures: ({ db, scope, input }) => listClosures(db, scope, input),
+};
+
+export const rotaModule = { handlers } satisfies ServerModule;
