@@ -45,10 +45,10 @@ export function NewsCard({ post, isSelected, onPress }: NewsCardProps): ReactEle
         </View>
       </Pressable>
       <View className="px-4 py-1">
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="caption">{formatDate(toLocalDate(post.publishedAt))}</Text>
           {post.readAt ? (
-            <View className="flex-row items-center gap-1.5">
+            <View className="min-h-11 flex-row items-center gap-1.5">
               <Icon icon={CheckCheck} color="muted" size={16} />
               <Text variant="caption">{t('news.read')}</Text>
             </View>
