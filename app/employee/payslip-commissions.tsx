@@ -7,9 +7,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { ACCESS } from '@/contract/access';
 import type { CommissionEntry } from '@/contract/routes/payroll';
 import { formatDateTime } from '@/contract/rules/time';
 import { usePayslipCommissions } from '@/hooks/queries/payslips';
+import { useAccess } from '@/hooks/useAccess';
 import { formatSignedVnd, joinDetails } from '@/lib/format';
 import type { ScreenProps } from '@/lib/navigation';
 import { usePayMaskStore } from '@/stores/usePayMaskStore';
@@ -20,7 +22,10 @@ function CommissionEntryRow({ entry }: { entry: CommissionEntry }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isMasked = usePayMaskStore((state) => state.isMasked);
-  const { baseVnd, percent, amountVnd } = entry;
+  const { hasAccess } = useAccess();
+  const { sourceType, sourceId, baseVnd, percent, amountVnd } = entry;
+  // A therapist can be credited with a sale, but only the desk reads orders.
+  const canOpen = sourceType === 'appointment' || hasAccess(ACCESS.desk);
   const isRefund = baseVnd < 0;
   const timeText = formatDateTime(entry.at);
   return (
@@ -32,7 +37,7 @@ function CommissionEntryRow({ entry }: { entry: CommissionEntry }): ReactElement
           {maskAmount(formatSignedVnd(amountVnd), isMasked)}
         </Text>
       }
-      onPress={() => navigation.navigate(SOURCE_SCREENS[entry.sourceType], { id: entry.sourceId })}
+      onPress={canOpen ? () => navigation.navigate(SOURCE_SCREENS[sourceType], { id: sourceId }) : undefined}
     />
   );
 }

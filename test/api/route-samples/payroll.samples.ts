@@ -1,18 +1,15 @@
+import { buildPayslip, createDraftPayslip, createPublishedPayslip } from '@/test/support/payroll';
 import type { RouteSamples } from './route-sample';
 
-const month = '2027-03';
-const buildPeriod = ({ branchId }) => ({ branchId, month });
-const buildPayslip = ({ therapist }) => ({ employeeId: therapist.id, month, baseVnd: 8_000_000 });
+const buildPeriod = ({ branchId }) => ({ branchId, month: '2027-03' });
 
-async function createDraft(spa) {
-  const { id, lines } = await spa.partner.call('createPayslip', buildPayslip(spa));
-  return { id, lineId: lines[0].id };
+async function buildDraftInput(spa) {
+  const { id, lines } = await createDraftPayslip(spa);
+  return { id, lineId: lines.at(-1).id };
 }
 
-async function createPublishedPayslip(spa) {
-  const { id } = await createDraft(spa);
-  await spa.partner.call('publishPayslip', { id });
-  return { id };
+async function buildPublishedInput(spa) {
+  return { id: (await createPublishedPayslip(spa)).id };
 }
 
 const partnerOnly = { caller: 'partner', outsiders: 'refused' } as const;
@@ -25,20 +22,20 @@ export default {
   addPayslipLine: {
     ...partnerOnly,
     buildInput: async (spa) => ({
-      ...(await createDraft(spa)),
+      ...(await buildDraftInput(spa)),
       kind: 'allowance',
       label: 'Ăn trưa',
       amountVnd: 730_000,
     }),
   },
-  deletePayslipLine: { ...partnerOnly, buildInput: createDraft },
-  deletePayslip: { ...partnerOnly, buildInput: createDraft },
-  publishPayslip: { ...partnerOnly, buildInput: createDraft },
+  deletePayslipLine: { ...partnerOnly, buildInput: buildDraftInput },
+  deletePayslip: { ...partnerOnly, buildInput: buildDraftInput },
+  publishPayslip: { ...partnerOnly, buildInput: buildDraftInput },
   reopenPayslip: {
     ...partnerOnly,
-    buildInput: async (spa) => ({ ...(await createPublishedPayslip(spa)), reason: 'Thiếu tăng ca' }),
+    buildInput: async (spa) => ({ ...(await buildPublishedInput(spa)), reason: 'Thiếu tăng ca' }),
   },
-  getPayslip: { caller: 'therapist', outsiders: 'refused', buildInput: createPublishedPayslip },
-  listPayslipCommissions: { caller: 'therapist', outsiders: 'refused', buildInput: createPublishedPayslip },
-  listMyPayslips: { caller: 'therapist', outsiders: 'own_data', buildInput: createPublishedPayslip },
+  getPayslip: { caller: 'therapist', outsiders: 'refused', buildInput: buildPublishedInput },
+  listPayslipCommissions: { caller: 'therapist', outsiders: 'refused', buildInput: buildPublishedInput },
+  listMyPayslips: { caller: 'therapist', outsiders: 'own_data', buildInput: buildPublishedInput },
 } satisfies RouteSamples;
