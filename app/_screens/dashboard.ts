@@ -1,7 +1,11 @@
+import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
+import { BookingsScreen } from '../manage/bookings';
 
 export interface DashboardParams {
-  Bookings: { branchId?: string; from?: string; to?: string } | undefined;
+  Bookings: { branchId?: string; from?: string; to?: string; filter?: 'all' | 'unfinished' } | undefined;
 }
 
-export const dashboardScreens: ScreenTable<DashboardParams> = {};
+export const dashboardScreens: ScreenTable<DashboardParams> = {
+  Bookings: { component: BookingsScreen, path: 'bookings', access: ACCESS.manager },
+};

@@ -1,5 +1,8 @@
+import { ACCESS } from '@/contract/access';
 import type { FinanceCategory, FinanceKind } from '@/contract/routes/finance';
 import type { ScreenTable } from '@/lib/navigation';
+import { FinanceEntriesScreen } from '../manage/finance-entries';
+import { NewFinanceEntryScreen } from '../manage/new-finance-entry';
 
 export interface FinanceParams {
   FinanceEntries: {
@@ -9,6 +12,10 @@ export interface FinanceParams {
     kind?: FinanceKind;
     category?: FinanceCategory;
   };
+  NewFinanceEntry: undefined;
 }
 
-export const financeScreens: ScreenTable<FinanceParams> = {};
+export const financeScreens: ScreenTable<FinanceParams> = {
+  FinanceEntries: { component: FinanceEntriesScreen, path: 'finance-entries', access: ACCESS.manager },
+  NewFinanceEntry: { component: NewFinanceEntryScreen, path: 'finance-entries/new', access: ACCESS.manager },
+};

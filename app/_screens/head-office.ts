@@ -1,11 +1,41 @@
+import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
+import { AuditLogScreen } from '../manage/audit-log';
+import { BranchesScreen } from '../manage/branches';
+import { CatalogScreen } from '../manage/catalog';
+import { EditBranchScreen } from '../manage/edit-branch';
+import { EditProductScreen } from '../manage/edit-product';
+import { EditPromotionScreen } from '../manage/edit-promotion';
+import { EditServiceScreen } from '../manage/edit-service';
+import { GrantRoleScreen } from '../manage/grant-role';
+import { PromotionsScreen } from '../manage/promotions';
+import { RolesScreen } from '../manage/roles';
+
+/** Without an id the screen adds a record. */
+type EditorParams = { id?: string } | undefined;
 
 export interface HeadOfficeParams {
   Catalog: undefined;
+  EditService: EditorParams;
+  EditProduct: EditorParams;
   Branches: undefined;
+  EditBranch: EditorParams;
   Roles: undefined;
+  GrantRole: undefined;
   Promotions: undefined;
+  EditPromotion: EditorParams;
   AuditLog: undefined;
 }
 
-export const headOfficeScreens: ScreenTable<HeadOfficeParams> = {};
+export const headOfficeScreens: ScreenTable<HeadOfficeParams> = {
+  Catalog: { component: CatalogScreen, path: 'catalog', access: ACCESS.admin },
+  EditService: { component: EditServiceScreen, path: 'catalog/service', access: ACCESS.admin },
+  EditProduct: { component: EditProductScreen, path: 'catalog/product', access: ACCESS.admin },
+  Branches: { component: BranchesScreen, path: 'branches', access: ACCESS.admin },
+  EditBranch: { component: EditBranchScreen, path: 'branches/edit', access: ACCESS.admin },
+  Roles: { component: RolesScreen, path: 'roles', access: ACCESS.admin },
+  GrantRole: { component: GrantRoleScreen, path: 'roles/grant', access: ACCESS.admin },
+  Promotions: { component: PromotionsScreen, path: 'promotions', access: ACCESS.admin },
+  EditPromotion: { component: EditPromotionScreen, path: 'promotions/edit', access: ACCESS.admin },
+  AuditLog: { component: AuditLogScreen, path: 'audit-log', access: ACCESS.manager },
+};

@@ -29,7 +29,13 @@ function TableCell<Row>({
 }): ReactElement {
   return (
     <View style={{ flex: column.flex ?? 1 }} className={column.isNumeric ? 'items-end' : 'items-start'}>
-      {typeof children === 'string' ? <Text>{children}</Text> : children}
+      {typeof children === 'string' ? (
+        <Text variant="caption" tone="main">
+          {children}
+        </Text>
+      ) : (
+        children
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ErrorTable } from '../problem';
 import type { RouteTable } from '../route';
 import { createPageSchema, dateSchema, emptySchema, idSchema, pageInputSchema } from '../schemas';
 import { appointmentSchema } from './appointments';
+import { reportScopeSchema } from './finance';
 
 const branchQuerySchema = z.object({ branchId: idSchema.optional() });
 
@@ -69,7 +70,7 @@ export const dashboardRoutes = {
     path: '/dashboard/stock',
     summary: "Summarise the stock of each of the caller's branches",
     access: ACCESS.owner,
-    input: branchQuerySchema,
+    input: reportScopeSchema,
     output: createPageSchema(branchStockSchema),
   },
 } satisfies RouteTable;

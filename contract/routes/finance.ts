@@ -27,7 +27,8 @@ export const AUTOMATIC_CATEGORIES = [
   'royalty',
 ] as const;
 export const MANUAL_CATEGORIES = ['rent', 'utilities', 'marketing', 'insurance_and_tax', 'other'] as const;
-export type FinanceCategory = (typeof AUTOMATIC_CATEGORIES)[number] | (typeof MANUAL_CATEGORIES)[number];
+export const FINANCE_CATEGORIES = [...AUTOMATIC_CATEGORIES, ...MANUAL_CATEGORIES] as const;
+export type FinanceCategory = (typeof FINANCE_CATEGORIES)[number];
 
 export const FINANCE_SOURCE_TYPES = [
   'appointment',
@@ -40,7 +41,7 @@ export const FINANCE_SOURCE_TYPES = [
 export type FinanceSourceType = (typeof FINANCE_SOURCE_TYPES)[number];
 
 const kindSchema = z.enum(FINANCE_KINDS);
-const categorySchema = z.enum([...AUTOMATIC_CATEGORIES, ...MANUAL_CATEGORIES]);
+const categorySchema = z.enum(FINANCE_CATEGORIES);
 
 const financeEntrySchema = z.object({
   id: idSchema,
@@ -89,7 +90,16 @@ export type CategoryTotal = z.output<typeof categoryTotalSchema>;
 const topSellerSchema = z.object({ id: idSchema, name: z.string(), quantity: z.int(), amountVnd: z.int() });
 export type TopSeller = z.output<typeof topSellerSchema>;
 
-const monthQuerySchema = z.object({ month: monthSchema, branchId: idSchema.optional() });
+export const HOLDER_ACTORS = { manager: ACCESS.manager, investor: ['investor'] } as const;
+
+export const reportScopeSchema = z.object({
+  branchId: idSchema.optional(),
+  /** For someone who runs one branch and invests in another: counts only the branches held in this way. */
+  heldAs: z.enum(['manager', 'investor']).optional(),
+});
+export type ReportScope = z.output<typeof reportScopeSchema>;
+
+const monthReportSchema = reportScopeSchema.extend({ month: monthSchema });
 
 export const financeErrors = {
   month_closed: 409,
@@ -144,8 +154,8 @@ export const financeReportRoutes = {
     path: '/finance/summary',
     summary: 'Read the income, expense and profit of every month in a range',
     access: ACCESS.owner,
-    input: z
-      .object({ from: monthSchema, to: monthSchema, branchId: idSchema.optional() })
+    input: reportScopeSchema
+      .extend({ from: monthSchema, to: monthSchema })
       .refine(({ from, to }) => from <= to, { path: ['to'], error: 'end_before_start' }),
     output: createPageSchema(monthTotalsSchema),
   },
@@ -154,7 +164,7 @@ export const financeReportRoutes = {
     path: '/finance/categories',
     summary: "Split a month's income and expense by category",
     access: ACCESS.owner,
-    input: monthQuerySchema,
+    input: monthReportSchema,
     output: createPageSchema(categoryTotalSchema),
   },
   listBranchTotals: {
@@ -162,7 +172,7 @@ export const financeReportRoutes = {
     path: '/finance/branches',
     summary: "Compare a month's totals across the caller's branches, highest profit first",
     access: ACCESS.owner,
-    input: z.object({ month: monthSchema }),
+    input: monthReportSchema,
     output: createPageSchema(branchTotalsSchema),
   },
   getTopSellers: {
@@ -170,7 +180,7 @@ export const financeReportRoutes = {
     path: '/finance/top-sellers',
     summary: "Rank a month's services, products and therapists by sales",
     access: ACCESS.manager,
-    input: monthQuerySchema,
+    input: monthReportSchema.omit({ heldAs: true }),
     output: z.object({
       services: z.array(topSellerSchema),
       products: z.array(topSellerSchema),

@@ -5,6 +5,7 @@ import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
 import type { ServerModule } from '@/server/module';
 import { matchStartDates, SELECT_APPOINTMENTS } from '../booking/queries';
+import { matchReportBranch } from '../finance/report-scope';
 import { getDashboard } from './figures';
 
 const handlers: Handlers<typeof dashboardRoutes> = {
@@ -33,7 +34,7 @@ const handlers: Handlers<typeof dashboardRoutes> = {
         coalesce(sum(s.quantity::numeric * s.price_vnd), 0) as retail_value_vnd,
         count(*) filter (where s.is_low and b.active) as low_stock_count
       from branches b left join branch_stock s on s.branch_id = b.id
-      where ${scope.matchBranch(sql`b.id`, input.branchId)}
+      where ${matchReportBranch(scope, sql`b.id`, input)}
       group by b.id
       order by b.search_name, b.id`);
     return toSinglePage(branches);

@@ -8,6 +8,7 @@ import type {
 import { toSinglePage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
+import { matchReportBranch } from './report-scope';
 import { getTopSellers } from './top-sellers';
 
 const SUM_BY_KIND = sql`
@@ -21,7 +22,8 @@ const TOTAL_COLUMNS = sql`
   coalesce(total.income_vnd, 0) - coalesce(total.expense_vnd, 0) as profit_vnd`;
 
 export const reportHandlers: Handlers<typeof financeReportRoutes> = {
-  async getFinanceSummary({ db, scope, input: { from, to, branchId } }) {
+  async getFinanceSummary({ db, scope, input }) {
+    const { from, to } = input;
     const months = await db.queryRows<MonthTotals>(sql`
       select month, ${TOTAL_COLUMNS}
       from (
@@ -29,7 +31,7 @@ export const reportHandlers: Handlers<typeof financeReportRoutes> = {
         from generate_series(${`${from}-01`}::timestamp, ${`${to}-01`}::timestamp, '1 month') first_day) months
       left join (
         select month, ${SUM_BY_KIND} from finance_totals
-        where month between ${from} and ${to} and ${scope.matchBranch(sql`branch_id`, branchId)}
+        where month between ${from} and ${to} and ${matchReportBranch(scope, sql`branch_id`, input)}
         group by month) total using (month)
       order by month`);
     return toSinglePage(months);
@@ -41,7 +43,7 @@ export const reportHandlers: Handlers<typeof financeReportRoutes> = {
       select kind, category, sum(amount_vnd) as amount_vnd,
         case when bool_and(${isManagedBranch}) then sum(entry_count) end as entry_count
       from finance_totals
-      where month = ${input.month} and ${scope.matchBranch(sql`branch_id`, input.branchId)}
+      where month = ${input.month} and ${matchReportBranch(scope, sql`branch_id`, input)}
       group by kind, category
       order by kind desc, sum(amount_vnd) desc, category`);
     return toSinglePage(categories);
@@ -53,7 +55,7 @@ export const reportHandlers: Handlers<typeof financeReportRoutes> = {
       from branches b
       cross join lateral (
         select ${SUM_BY_KIND} from finance_totals where branch_id = b.id and month = ${input.month}) total
-      where ${scope.matchBranch(sql`b.id`)}
+      where ${matchReportBranch(scope, sql`b.id`, input)}
       order by profit_vnd desc, b.search_name`);
     return toSinglePage(branches);
   },

@@ -31,10 +31,12 @@ export async function getTopSellers(
     select ${idColumn} as id, count(*) as quantity, sum(price_vnd) as amount_vnd from appointments
     where status = 'completed' and start_at >= ${startAt} and start_at < ${endAt} and ${isInScope}
     group by ${idColumn}`;
+  // An order's discount and redeemed points are spread over its lines in proportion to their prices.
   const productSales = sql`
-    select l.product_id as id, sum(l.qty) as quantity, sum(l.qty * l.unit_price_vnd) as amount_vnd
+    select l.product_id as id, sum(l.qty - l.refunded_qty) as quantity,
+      sum(floor((l.qty - l.refunded_qty) * l.unit_price_vnd::numeric * o.total_vnd / greatest(o.subtotal_vnd, 1))) as amount_vnd
     from orders o join order_lines l on l.order_id = o.id
-    where o.status = 'done' and o.done_at >= ${startAt} and o.done_at < ${endAt} and ${isInScope}
+    where l.refunded_qty < l.qty and o.done_at >= ${startAt} and o.done_at < ${endAt} and ${isInScope}
     group by l.product_id`;
 
   const [services, therapists, products] = await Promise.all([

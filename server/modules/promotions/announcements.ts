@@ -1,5 +1,6 @@
 import type { Promotion } from '@/contract/routes/promotions';
-import { formatDate, toLocalTime } from '@/contract/rules/time';
+import { isInQuietHours } from '@/contract/rules/quiet-hours';
+import { formatDate } from '@/contract/rules/time';
 import type { Transaction } from '@/server/db/database';
 import { empty, sql } from '@/server/db/sql';
 import type { Sweep } from '@/server/jobs/sweep';
@@ -7,10 +8,6 @@ import { type NotificationTexts, sendNotification } from '../notifications/send-
 import { getPromotion, matchOnOffer } from './promotions';
 
 const BATCH_SIZE = 2000;
-
-// A promotion starts at midnight, when a notification would wake its reader.
-const SENDING_START_TIME = '08:00';
-const SENDING_END_TIME = '21:00';
 
 function describePromotion({ title, endDate, branchName }: Promotion): NotificationTexts {
   return {
@@ -46,7 +43,7 @@ async function announceNextBatch(tx: Transaction): Promise<boolean> {
 
 /** Announces each promotion once, after it starts. A branch's promotion reaches only that branch's customers. */
 export const announcePromotions: Sweep = async (database) => {
-  const time = toLocalTime(database.getReader().now);
-  let isDue = time >= SENDING_START_TIME && time < SENDING_END_TIME;
+  // A promotion starts at midnight, when a notification would wake its reader.
+  let isDue = !isInQuietHours(database.getReader().now);
   while (isDue) isDue = await database.runTransaction(announceNextBatch);
 };

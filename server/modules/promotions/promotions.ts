@@ -14,8 +14,8 @@ type PromotionFields = ParsedInput<'createPromotion'>;
 export const SELECT_PROMOTIONS = sql`
   select id, title, image_url, start_date, end_date, branch_id, discount_pct, service_ids, product_ids, active,
     (select name from branches where id = promotion.branch_id) as branch_name,
-    array(select name from services where id = any(promotion.service_ids) order by search_name)
-      || array(select name from products where id = any(promotion.product_ids) order by search_name) as item_names
+    array(select name from services where active and id = any(promotion.service_ids) order by search_name)
+      || array(select name from products where active and id = any(promotion.product_ids) order by search_name) as item_names
   from promotions promotion`;
 
 /** True when the alias `promotion` runs today, chain-wide or at an active branch. */

@@ -15,7 +15,6 @@ export default {
     noProducts: 'No products yet',
     emptyHint: 'Every branch offers what you add here.',
     category: 'Category',
-    categoryHint: 'Products with the same category share a filter in the shop.',
     duration: 'Duration in minutes',
     price: 'Price',
     priceHint: 'Existing bookings and orders keep their price.',
@@ -31,7 +30,6 @@ export default {
     edit: 'Edit branch',
     emptyHint: 'Add one so that customers can book.',
     city: 'City',
-    cityHint: 'Customers find branches by city, so spell it the same each time.',
     address: 'Address',
     phone: 'Phone number',
     openTime: 'Opens',
@@ -47,7 +45,7 @@ export default {
     grant: 'Grant role',
     granted: 'Role granted',
     role: 'Role',
-    nameHint: 'Needed only when the phone number is new to Senlam.',
+    nameHint: 'Someone who already has an account keeps their own name.',
     employeeHint: 'Therapists and receptionists are added in the Staff tab, with their salary.',
     descriptions: {
       partner: 'Runs a branch: customers, staff, stock and finance',
@@ -89,7 +87,6 @@ export default {
     empty: 'No changes recorded',
     emptyHint: 'Changes to roles, salaries, prices, points, stock and money appear here.',
     system: 'System',
-    by: 'By {{name}}',
     columns: { at: 'When', action: 'What', change: 'Change', byUser: 'Who' },
     groups: {
       roles: 'Roles',

@@ -18,7 +18,6 @@ export default {
     noProducts: 'Chưa có sản phẩm',
     emptyHint: 'Danh mục này dùng chung cho mọi chi nhánh.',
     category: 'Nhóm',
-    categoryHint: 'Các sản phẩm cùng nhóm dùng chung một bộ lọc trong cửa hàng.',
     duration: 'Thời lượng (phút)',
     price: 'Giá',
     priceHint: 'Lịch hẹn và đơn hàng đã đặt vẫn giữ giá cũ.',
@@ -34,7 +33,6 @@ export default {
     edit: 'Sửa chi nhánh',
     emptyHint: 'Hãy thêm chi nhánh để khách có thể đặt lịch.',
     city: 'Tỉnh, thành phố',
-    cityHint: 'Khách tìm chi nhánh theo tỉnh thành, nên hãy viết thống nhất.',
     address: 'Địa chỉ',
     phone: 'Số điện thoại',
     openTime: 'Mở cửa',
@@ -50,7 +48,7 @@ export default {
     grant: 'Cấp vai trò',
     granted: 'Đã cấp vai trò',
     role: 'Vai trò',
-    nameHint: 'Chỉ cần khi số điện thoại chưa có trên Senlam.',
+    nameHint: 'Người đã có tài khoản vẫn giữ tên của họ.',
     employeeHint: 'Kỹ thuật viên và lễ tân được thêm ở mục Nhân sự, kèm mức lương.',
     descriptions: {
       partner: 'Điều hành chi nhánh: khách, nhân sự, kho và tài chính',
@@ -92,7 +90,6 @@ export default {
     empty: 'Chưa có thay đổi nào',
     emptyHint: 'Thay đổi về vai trò, lương, giá, điểm, kho và tiền sẽ hiện ở đây.',
     system: 'Hệ thống',
-    by: 'Bởi {{name}}',
     columns: { at: 'Thời gian', action: 'Nội dung', change: 'Thay đổi', byUser: 'Người thực hiện' },
     groups: {
       roles: 'Vai trò',

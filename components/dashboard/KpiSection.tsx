@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Package from 'lucide-react-native/icons/package';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { ChangeText } from '@/components/finance/ChangeText';
+import { KpiCard, KpiGrid } from '@/components/ui/kpi-card';
+import { Notice } from '@/components/ui/notice';
+import type { Dashboard } from '@/contract/routes/dashboard';
+import { calculateChangePct } from '@/contract/rules/finance';
+import { groupDigits } from '@/contract/rules/money';
+import { getWeekday } from '@/contract/rules/time';
+import { useAmountFormatter } from '@/hooks/useAmountFormatter';
+import { useToday } from '@/hooks/useNow';
+import { formatWeekday } from '@/lib/format';
+
+interface KpiSectionProps {
+  figures: Dashboard;
+  branchId: string | undefined;
+}
+
+/** Today's figures. Each opens the records behind it. */
+export function KpiSection({ figures, branchId }: KpiSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const formatAmount = useAmountFormatter();
+  const changePct = calculateChangePct(figures.revenueLastWeekVnd, figures.revenueTodayVnd);
+
+  const revenueCaption =
+    changePct === null ? (
+      t('dashboard.sinceOpening')
+    ) : (
+      <>
+        <ChangeText changePct={changePct} />{' '}
+        {t('dashboard.versusLastWeek', { weekday: formatWeekday(getWeekday(today)) })}
+      </>
+    );
+  return (
+    <>
+      {figures.handoverCount > 0 && (
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('Handovers')}
+          className="active:opacity-70"
+        >
+          <Notice message={t('dashboard.handovers', { count: figures.handoverCount })} />
+        </Pressable>
+      )}
+      <KpiGrid>
+        <KpiCard
+          icon={CalendarCheck}
+          label={t('dashboard.bookingsToday')}
+          value={groupDigits(figures.bookingsToday)}
+          caption={t('dashboard.completedCount', { count: figures.completedToday })}
+          onPress={() => navigation.navigate('Bookings')}
+        />
+        <KpiCard
+          icon={TrendingUp}
+          tone="positive"
+          label={t('dashboard.revenue')}
+          value={formatAmount(figures.revenueTodayVnd)}
+          caption={revenueCaption}
+          onPress={() => navigation.navigate('FinanceEntries', { branchId, date: today, kind: 'income' })}
+        />
+        <KpiCard
+          icon={Package}
+          tone="negative"
+          label={t('dashboard.lowStock')}
+          value={groupDigits(figures.lowStockCount)}
+          caption={t('dashboard.products', { count: figures.lowStockCount })}
+          onPress={() =>
+            navigation.navigate('ManageTabs', { screen: 'Inventory', params: { filter: 'low' } })
+          }
+        />
+        <KpiCard
+          icon={TreePalm}
+          tone="warning"
+          label={t('dashboard.pendingLeave')}
+          value={groupDigits(figures.pendingLeaveCount)}
+          caption={t('dashboard.toDecide')}
+          onPress={() => navigation.navigate('ManageTabs', { screen: 'Staff', params: { section: 'leave' } })}
+        />
+      </KpiGrid>
+    </>
+  );
+}
