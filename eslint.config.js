@@ -21,7 +21,6 @@ const MODULE_FLOORS = [
   ['booking', 'customers', 'leave', 'news', 'orders', 'promotions', 'rota'],
   [
     'absences',
-    'account-deletion',
     'dashboard',
     'desk',
     'exports',
@@ -32,6 +31,7 @@ const MODULE_FLOORS = [
     'till',
     'waitlist',
   ],
+  ['account-deletion'],
 ];
 
 const toModulePath = (name) => `./server/modules/${name}`;

@@ -1,8 +1,14 @@
+import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
+import { DeleteAccountScreen } from '../account/delete-account';
+import { PrivacyScreen } from '../account/privacy';
 
 export interface PrivacyParams {
   Privacy: undefined;
   DeleteAccount: undefined;
 }
 
-export const privacyScreens: ScreenTable<PrivacyParams> = {};
+export const privacyScreens: ScreenTable<PrivacyParams> = {
+  Privacy: { component: PrivacyScreen, path: 'account/privacy', access: ACCESS.signedIn },
+  DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete', access: ACCESS.signedIn },
+};

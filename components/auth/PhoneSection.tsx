@@ -8,6 +8,7 @@ import { useRequestCode } from '@/hooks/queries/auth';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatPhone } from '@/lib/format';
 import { getLanguage } from '@/lib/i18n';
+import { PrivacyPolicyButton } from './PrivacyPolicyButton';
 
 interface PhoneSectionProps {
   initialPhone: string;
@@ -39,6 +40,7 @@ export function PhoneSection({ initialPhone, onCodeSent }: PhoneSectionProps): R
         inputProps={{ autoComplete: 'tel', onSubmitEditing: () => void submit() }}
       />
       <WriteButton label={t('account.signIn.sendCode')} mutation={requestCode} onPress={submit} />
+      <PrivacyPolicyButton />
     </>
   );
 }

@@ -33,6 +33,7 @@ export type Customer = z.output<typeof customerSchema>;
 
 const customerNoteSchema = z.object({
   id: idSchema,
+  customerId: idSchema,
   branchId: idSchema,
   text: z.string(),
   authorName: z.string(),

@@ -38,3 +38,10 @@ export async function deleteExpiredIdempotencyKeys(database: Database): Promise<
     tx.execute(sql`delete from idempotency_keys where created_at < ${addMinutes(tx.now, -DAY_MINUTES)}`),
   );
 }
+
+/** For account deletion: a stored result is a copy of a reply, the user's own or the desk's about them. */
+export async function eraseStoredResults(tx: Transaction, userId: string): Promise<void> {
+  await tx.execute(
+    sql`delete from idempotency_keys where user_id = ${userId} or strpos(result::text, ${userId}) > 0`,
+  );
+}

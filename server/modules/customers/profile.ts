@@ -7,7 +7,7 @@ import type { Scope } from '@/server/http/scope';
 import { selectLifetimePoints, selectPointsBalance } from '../points/queries';
 
 export const SELECT_NOTES = sql`
-  select note.id, note.branch_id, note.text, note.created_at, author.name as author_name
+  select note.id, note.customer_id, note.branch_id, note.text, note.created_at, author.name as author_name
   from customer_notes note join users author on author.id = note.by_user_id`;
 
 /** The columns of the alias `u` that every customer record has. */
