@@ -7,6 +7,7 @@ import { BookCourseVisitButton } from '@/components/courses/BookCourseVisitButto
 import { CourseCard } from '@/components/courses/CourseCard';
 import { ExtendCourseButton } from '@/components/courses/ExtendCourseButton';
 import { TreatmentConsentSection } from '@/components/courses/TreatmentConsentSection';
+import { RefundCourseButton } from '@/components/till/RefundCourseButton';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow, ValueRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
@@ -66,6 +67,7 @@ function CourseDetail({ course }: { course: RouteOutput<'getCourse'> }): ReactEl
         <ValueRow label={t('courses.balance')} value={formatVnd(course.balanceVnd)} />
       </RowGroup>
       <ExtendCourseButton course={course} />
+      <RefundCourseButton course={course} />
       {appointments.length > 0 && <VisitsSection appointments={appointments} />}
       {isCustomer && <TreatmentConsentSection />}
     </>

@@ -3,13 +3,14 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchSwitcher } from '@/components/branches/BranchSwitcher';
 import { BranchCourseRow } from '@/components/courses/BranchCourseRow';
-import { CourseTotalRows } from '@/components/courses/CourseTotalsCard';
+import { CourseFigures } from '@/components/courses/CourseTotalsCard';
 import { MonthStepper } from '@/components/ui/month-stepper';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
 import { toLocalMonth } from '@/contract/rules/time';
 import { useBranchCourses } from '@/hooks/queries/courses';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
 import type { ScreenProps } from '@/lib/navigation';
@@ -19,6 +20,7 @@ const FILTERS = ['owed', 'sold'] as const;
 
 export function BranchCoursesScreen({ navigation, route }: ScreenProps<'BranchCourses'>): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const currentMonth = toLocalMonth(useNow());
   const { branchId: linkedBranchId, month = currentMonth } = route.params ?? {};
   const branchId = useSelectedBranch().branchFilter;
@@ -44,7 +46,7 @@ export function BranchCoursesScreen({ navigation, route }: ScreenProps<'BranchCo
               maxMonth={currentMonth}
               onChange={(value) => navigation.setParams({ month: value })}
             />
-            <CourseTotalRows branchId={branchId} month={month} />
+            <CourseFigures branchId={branchId} month={month} layout={isWide ? 'cards' : 'rows'} />
             <SegmentedTabs
               options={FILTERS.map((value) => ({ value, label: t(`courses.filters.${value}`) }))}
               value={filter}

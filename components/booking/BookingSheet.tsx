@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CourseSwitchRow } from '@/components/courses/CourseSwitchRow';
 import { Input } from '@/components/ui/input';
-import { SwitchRow } from '@/components/ui/switch-row';
 import { LIMITS } from '@/contract/limits';
 import type { Appointment } from '@/contract/routes/appointments';
-import type { Course } from '@/contract/routes/courses';
 import { useCreateAppointment } from '@/hooks/queries/appointments';
-import { useCustomerCourses, useMyCourses } from '@/hooks/queries/courses';
-import { joinDetails } from '@/lib/format';
+import { useCourseChoice } from '@/hooks/useCourseChoice';
 import { showSuccess } from '@/lib/toast';
 import { type SlotChoice, SlotSheet, type SlotSheetProps } from './SlotSheet';
 
@@ -20,15 +18,6 @@ interface BookingSheetProps extends Pick<SlotSheetProps, 'initialDate' | 'initia
   courseId?: string;
   /** Set when the desk books for a customer. The desk stays where it is; a customer lands on the appointment. */
   customerId?: string;
-}
-
-/** The customer's courses of one service, the first to expire first. Without `customerId`, the user's own. */
-function useServiceCourses(serviceId: string, customerId?: string): Course[] {
-  const ownCourses = useMyCourses(customerId ? null : {});
-  const customerCourses = useCustomerCourses(customerId ? { id: customerId } : null);
-  return (ownCourses.data ?? customerCourses.data ?? [])
-    .filter((course) => course.serviceId === serviceId)
-    .sort((first, second) => first.expiresOn.localeCompare(second.expiresOn));
 }
 
 export function BookingSheet({
@@ -44,12 +33,8 @@ export function BookingSheet({
   const navigation = useNavigation();
   const createAppointment = useCreateAppointment();
   const [note, setNote] = useState('');
-  const [usesCourse, setUsesCourse] = useState(true);
-  const [pinnedCourseId, setPinnedCourseId] = useState(initialCourseId);
-  const course = useServiceCourses(serviceId, customerId).find(({ id, sessionsLeft }) =>
-    pinnedCourseId ? id === pinnedCourseId : sessionsLeft > 0,
-  );
-  const courseId = usesCourse ? (pinnedCourseId ?? course?.id) : undefined;
+  const courseChoice = useCourseChoice({ serviceId, customerId, initialCourseId });
+  const { courseId } = courseChoice;
 
   function finishBooking({ id }: Appointment): void {
     showSuccess(t('booking.booked'));
@@ -58,8 +43,7 @@ export function BookingSheet({
   }
 
   function confirmBooking(choice: SlotChoice): void {
-    // A retry keeps the course even when its last session is taken, and never becomes a full-price booking.
-    if (courseId) setPinnedCourseId(courseId);
+    courseChoice.pinCourse();
     createAppointment.mutate(
       { serviceId, customerId, courseId, note, ...choice },
       { onSuccess: finishBooking },
@@ -71,16 +55,7 @@ export function BookingSheet({
       {...initialChoice}
       availability={{ branchId, serviceId, therapistId, courseId, booker: customerId ? 'desk' : 'customer' }}
       showsBranch={Boolean(initialCourseId) && !customerId}
-      header={
-        course && (
-          <SwitchRow
-            label={t('courses.useCourse')}
-            description={joinDetails(course.name, t('courses.visitsLeft', { count: course.sessionsLeft }))}
-            value={usesCourse}
-            onChange={setUsesCourse}
-          />
-        )
-      }
+      header={<CourseSwitchRow choice={courseChoice} />}
       mutation={createAppointment}
       hasUnsavedChanges={note !== ''}
       onConfirm={confirmBooking}

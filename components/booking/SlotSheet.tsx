@@ -2,7 +2,6 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DateSheet } from '@/components/ui/date-input';
 import { Notice } from '@/components/ui/notice';
@@ -128,7 +127,7 @@ export function SlotSheet({
       hasUnsavedChanges={hasUnsavedChanges}
       onClose={onClose}
     >
-      {header ? <View className="-my-3">{header}</View> : null}
+      {header}
       {(showsBranch || branchId !== availability.branchId) && (
         <BranchSelect branchId={branchId} onChange={selectBranch} />
       )}

@@ -9,14 +9,14 @@ import { joinDetails } from '@/lib/format';
 
 export function CoursePlanRow({ plan, onPress }: { plan: CoursePlan; onPress?(): void }): ReactElement {
   const { t } = useTranslation();
+  const terms = joinDetails(
+    t('courses.visitCount', { count: plan.sessions }),
+    t('courses.monthCount', { count: plan.validMonths }),
+  );
   return (
     <ListRow
       title={plan.name}
-      subtitle={joinDetails(
-        plan.serviceName,
-        t('courses.visitCount', { count: plan.sessions }),
-        t('courses.monthCount', { count: plan.validMonths }),
-      )}
+      subtitle={`${plan.serviceName}\n${terms}`}
       trailing={
         plan.active ? (
           <Text variant="strong">{formatVnd(plan.priceVnd)}</Text>

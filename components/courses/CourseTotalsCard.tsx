@@ -1,18 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Layers from 'lucide-react-native/icons/layers';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/card';
+import { KpiCard, KpiGrid } from '@/components/ui/kpi-card';
 import { ValueRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/theme';
 import { ACCESS } from '@/contract/access';
+import type { CourseTotals } from '@/contract/routes/courses';
 import { formatVnd } from '@/contract/rules/money';
 import { useCourseTotals } from '@/hooks/queries/courses';
 import { useAccess } from '@/hooks/useAccess';
 
 /** Shown only in a month that has any. */
-const OCCASIONAL_TOTALS = ['importedVnd', 'refundedVnd', 'expiredVnd'] as const;
+const OCCASIONAL_TOTALS = [
+  { field: 'importedVnd', icon: FileUp },
+  { field: 'refundedVnd', icon: Undo2 },
+  { field: 'expiredVnd', icon: CalendarX },
+] as const;
+
+interface Figure {
+  label: string;
+  amountVnd: number;
+  icon: LucideIcon;
+  tone?: Tone;
+}
 
 interface CourseTotalsProps {
   /** All of the user's branches when omitted. */
@@ -20,26 +42,47 @@ interface CourseTotalsProps {
   month: string;
 }
 
-export function CourseTotalRows({ branchId, month }: CourseTotalsProps): ReactElement {
+function listFigures(t: TFunction, totals: CourseTotals): Figure[] {
+  return [
+    { label: t('courses.totals.sold', { count: totals.soldCount }), amountVnd: totals.soldVnd, icon: Layers },
+    {
+      label: t('courses.totals.used', { count: totals.usedCount }),
+      amountVnd: totals.usedVnd,
+      icon: CalendarCheck,
+    },
+    ...OCCASIONAL_TOTALS.filter(({ field }) => totals[field] !== 0).map(({ field, icon }) => ({
+      label: t(`courses.totals.${field}`),
+      amountVnd: totals[field],
+      icon,
+    })),
+    { label: t('courses.totals.owed'), amountVnd: totals.owedVnd, icon: Hourglass, tone: 'warning' },
+  ];
+}
+
+/** The month's figures as rows of one card, or as a row of KPI cards where there is the width. */
+export function CourseFigures({
+  branchId,
+  month,
+  layout,
+}: CourseTotalsProps & { layout: 'rows' | 'cards' }): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryView query={useCourseTotals({ branchId, month })}>
-      {(totals) => (
-        <RowGroup>
-          <ValueRow
-            label={t('courses.totals.sold', { count: totals.soldCount })}
-            value={formatVnd(totals.soldVnd)}
-          />
-          <ValueRow
-            label={t('courses.totals.used', { count: totals.usedCount })}
-            value={formatVnd(totals.usedVnd)}
-          />
-          {OCCASIONAL_TOTALS.filter((field) => totals[field] !== 0).map((field) => (
-            <ValueRow key={field} label={t(`courses.totals.${field}`)} value={formatVnd(totals[field])} />
-          ))}
-          <ValueRow label={t('courses.totals.owed')} value={formatVnd(totals.owedVnd)} tone="warning" />
-        </RowGroup>
-      )}
+      {(totals) =>
+        layout === 'cards' ? (
+          <KpiGrid>
+            {listFigures(t, totals).map(({ amountVnd, ...figure }) => (
+              <KpiCard key={figure.label} value={formatVnd(amountVnd)} {...figure} />
+            ))}
+          </KpiGrid>
+        ) : (
+          <RowGroup>
+            {listFigures(t, totals).map(({ label, amountVnd, tone }) => (
+              <ValueRow key={label} label={label} value={formatVnd(amountVnd)} tone={tone} />
+            ))}
+          </RowGroup>
+        )
+      }
     </QueryView>
   );
 }
@@ -55,7 +98,7 @@ export function CourseTotalsCard({ branchId, month }: CourseTotalsProps): ReactE
   };
   return (
     <Section title={t('courses.title')} action={hasAccess(ACCESS.manager, branchId) ? listAction : undefined}>
-      <CourseTotalRows branchId={branchId} month={month} />
+      <CourseFigures branchId={branchId} month={month} layout="rows" />
       <Text variant="small">{t('courses.totals.hint')}</Text>
     </Section>
   );
