@@ -25,7 +25,7 @@ export function QuantityStepper({
 }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center justify-between rounded-xl border border-outline bg-page">
+    <View className="min-h-12 flex-row items-center justify-between rounded-xl border border-outline bg-page">
       <IconButton
         icon={Minus}
         label={t('shop.decrease', { name: label })}

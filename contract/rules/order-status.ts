@@ -14,10 +14,12 @@ export type PayStatus = (typeof PAY_STATUSES)[number];
 
 export const PAYMENT_TIMEOUT_MINUTES = 30;
 
-/** The statuses of an order that is not cancelled, first to last. */
-export const ORDER_STEPS: Record<Fulfilment, readonly OrderStatus[]> = {
-  delivery: ['placed', 'packed', 'shipped', 'done'],
-  pickup: ['placed', 'packed', 'ready', 'done'],
+type OrderStep = Exclude<OrderStatus, 'placed' | 'cancelled'>;
+
+/** The statuses that the desk takes a placed order through. */
+const ORDER_STEPS: Record<Fulfilment, readonly OrderStep[]> = {
+  delivery: ['packed', 'shipped', 'done'],
+  pickup: ['packed', 'ready', 'done'],
 };
 
 /** A caller's relation to one order. `system` is the sweep or account deletion. */
@@ -46,9 +48,10 @@ export function getPaymentDeadline(order: { createdAt: string }): Date {
   return addMinutes(order.createdAt, PAYMENT_TIMEOUT_MINUTES);
 }
 
-export function listRemainingSteps({ status, fulfilment }: OrderState): OrderStatus[] {
+export function listRemainingSteps({ status, fulfilment }: OrderState): readonly OrderStep[] {
   const steps = ORDER_STEPS[fulfilment];
-  return isOrderOpen(status) ? steps.slice(steps.indexOf(status) + 1) : [];
+  if (status === 'placed') return steps;
+  return status === 'cancelled' ? [] : steps.slice(steps.indexOf(status) + 1);
 }
 
 /** Returns why `actor` may not move the order to `status`, or null when the transition is allowed. */

@@ -6,7 +6,7 @@ interface PricedLine extends StockLine {
   unitPriceVnd: number;
 }
 
-interface OrderTotals {
+export interface OrderTotals {
   subtotalVnd: number;
   discountVnd: number;
   pointsUsed: number;

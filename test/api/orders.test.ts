@@ -3,6 +3,7 @@ import { countOutcomes } from '@/test/support/api-client';
 import { createStaffedBranch } from '@/test/support/branch';
 import { createStockedShop, DELIVERY } from '@/test/support/shop';
 import { setUpServer } from '@/test/support/suite-server';
+import { TODAY } from '@/test/support/test-server';
 
 const server = setUpServer();
 
@@ -63,6 +64,20 @@ describe('placing', () => {
     expect(options.proposedBranchId).toBe(spa.branchId);
   });
 
+  test("the best of the branch's promotions sets the price", async () => {
+    for (const discountPct of [10, 15]) {
+      await spa.admin.call('createPromotion', {
+        title: 'Ưu đãi',
+        startDate: TODAY,
+        endDate: TODAY,
+        branchId: spa.branchId,
+        productIds: [shop.product.id],
+        discountPct,
+      });
+    }
+    expect((await shop.placeOrder()).totalVnd).toBe(170_000);
+  });
+
   test('an order keeps the price that it was placed at', async () => {
     const order = await shop.placeOrder();
     await spa.admin.call('updateProduct', { id: shop.product.id, priceVnd: 250_000 });
@@ -78,6 +93,18 @@ describe('placing', () => {
     expect((await sendOrder({}, options)).body).toEqual(firstReply.body);
     expect((await shop.getStock()).reserved).toBe(1);
   });
+});
+
+test('a 21st saved address is refused', async () => {
+  const address = {
+    recipientName: 'Thu Hà',
+    recipientPhone: '0901234567',
+    addressText: DELIVERY.addressText,
+  };
+  const replies = await Promise.all(
+    Array.from({ length: 21 }, () => spa.customer.send('createAddress', address)),
+  );
+  expect(countOutcomes(replies)).toEqual({ 201: 20, too_many_addresses: 1 });
 });
 
 describe('points', () => {

@@ -41,7 +41,7 @@ export default {
     shortage: 'Sorry, only {{available}} left',
     reduceTo: 'Change to {{available}}',
     removeLine: 'Remove from cart',
-    resolveShortage: 'Change the quantity or choose another branch.',
+    resolveShortage: 'Not enough in stock. Change the quantity or choose another branch.',
     usePoints: 'Use points',
     usePointsHint: 'You have {{balance, grouped}}. Points pay for up to half of an order.',
     payment: 'Payment',
