@@ -10,6 +10,7 @@ import { CustomerProfileSection } from '@/components/customers/CustomerProfileSe
 import { CustomerRow } from '@/components/customers/CustomerRow';
 import { WalkInSheet } from '@/components/customers/WalkInSheet';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchInput } from '@/components/ui/input';
@@ -53,6 +54,7 @@ function CustomerDirectory({ branchId }: { branchId: string }): ReactElement {
           onPress={walkInSheet.open}
           className="grow"
         />
+        <ExportButton kind="customers" branchId={branchFilter} className="grow" />
       </View>
       {error && <InlineError message={describeError(error)} />}
     </>

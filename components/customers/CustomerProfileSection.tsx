@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gem from 'lucide-react-native/icons/gem';
+import Package from 'lucide-react-native/icons/package';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentStatusPill } from '@/components/appointments/AppointmentStatusPill';
+import { CustomerCoursesSection } from '@/components/courses/CustomerCoursesSection';
+import { OrderRow } from '@/components/orders/OrderRow';
 import { PointEntryRow } from '@/components/points/PointEntryRow';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
@@ -14,11 +17,12 @@ import type { CustomerProfile } from '@/contract/routes/customers';
 import { formatDateTime } from '@/contract/rules/time';
 import { useBranchAppointments } from '@/hooks/queries/appointments';
 import { useCustomer, useCustomerPointEntries } from '@/hooks/queries/customers';
+import { useBranchOrders } from '@/hooks/queries/orders';
 import { joinDetails } from '@/lib/format';
 import { CustomerNotesSection } from './CustomerNotesSection';
 import { CustomerProfileCard } from './CustomerProfileCard';
 
-const HISTORIES = ['visits', 'points'] as const;
+const HISTORIES = ['visits', 'orders', 'points'] as const;
 
 function VisitRow({
   appointment: { id, serviceName, startAt, branchName, status },
@@ -42,12 +46,14 @@ function ProfileWithHistory({ customer }: { customer: CustomerProfile }): ReactE
   const visits = useBranchAppointments(
     history === 'visits' ? { customerId: customer.id, order: 'desc' } : null,
   );
+  const orders = useBranchOrders(history === 'orders' ? { customerId: customer.id } : null);
   const pointEntries = useCustomerPointEntries(history === 'points' ? { id: customer.id } : null);
 
   const header = (
     <>
       <CustomerProfileCard customer={customer} />
       <CustomerNotesSection customer={customer} />
+      <CustomerCoursesSection customerId={customer.id} />
       <SegmentedTabs
         options={HISTORIES.map((value) => ({ value, label: t(`customers.histories.${value}`) }))}
         value={history}
@@ -64,6 +70,15 @@ function ProfileWithHistory({ customer }: { customer: CustomerProfile }): ReactE
           header={header}
           renderItem={(visit) => <VisitRow appointment={visit} />}
           empty={{ icon: CalendarDays, title }}
+        />
+      );
+    case 'orders':
+      return (
+        <PagedList
+          query={orders}
+          header={header}
+          renderItem={(order) => <OrderRow order={order} />}
+          empty={{ icon: Package, title }}
         />
       );
     case 'points':

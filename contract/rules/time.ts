@@ -1,6 +1,3 @@
-import { UTCDate } from '@date-fns/utc';
-import { addMonths } from 'date-fns/addMonths';
-
 export const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 24 * 60;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
@@ -21,8 +18,12 @@ export function addMinutes(instant: Instant, minutes: number): Date {
 
 /** Adds calendar months in Vietnam's zone; the 31st becomes the last day of a shorter month. */
 export function addLocalMonths(instant: Instant, months: number): Date {
-  const localTime = new UTCDate(toEpochMs(instant) + LOCAL_OFFSET_MS);
-  return new Date(addMonths(localTime, months).getTime() - LOCAL_OFFSET_MS);
+  const date = toLocalDate(instant);
+  const month = shiftMonth(date.slice(0, 7), months);
+  const { lastDate } = getMonthBounds(month);
+  const sameDay = month + date.slice(7);
+  const targetDate = sameDay < lastDate ? sameDay : lastDate;
+  return new Date(toEpochMs(instant) + Date.parse(targetDate) - Date.parse(date));
 }
 
 function toLocalIsoString(instant: Instant): string {
@@ -69,7 +70,8 @@ export function getWeekday(date: string): number {
 }
 
 export function shiftMonth(month: string, months: number): string {
-  return toLocalMonth(addLocalMonths(toInstant(`${month}-01`), months));
+  const monthIndex = Number(month.slice(5, 7)) - 1 + months;
+  return new Date(Date.UTC(Number(month.slice(0, 4)), monthIndex)).toISOString().slice(0, 7);
 }
 
 export function getMonthBounds(month: string): { firstDate: string; lastDate: string } {

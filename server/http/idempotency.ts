@@ -39,9 +39,14 @@ export async function deleteExpiredIdempotencyKeys(database: Database): Promise<
   );
 }
 
-/** For account deletion: a stored result is a copy of a reply, the user's own or the desk's about them. */
+/** For account deletion: a stored result is a copy of a reply, the user's own or the staff's about their records. */
 export async function eraseStoredResults(tx: Transaction, userId: string): Promise<void> {
-  await tx.execute(
-    sql`delete from idempotency_keys where user_id = ${userId} or strpos(result::text, ${userId}) > 0`,
-  );
+  await tx.execute(sql`
+    delete from idempotency_keys
+    where user_id = ${userId} or result::text ~ (
+      select string_agg(id::text, '|') from (
+        select id from users where id = ${userId}
+        union all select id from appointments where customer_id = ${userId}
+        union all select id from orders where customer_id = ${userId}
+        union all select id from courses where customer_id = ${userId}) record)`);
 }
