@@ -6,7 +6,7 @@ import { TextField } from '@/components/ui/fields';
 import { FormScreen } from '@/components/ui/form';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { type RouteInput, routes } from '@/contract/routes';
-import { DEFAULT_ANNUAL_LEAVE_DAYS } from '@/contract/routes/employees';
+import { DEFAULT_ANNUAL_LEAVE_DAYS, type Employee } from '@/contract/routes/employees';
 import { useCreateEmployee, useEmployee } from '@/hooks/queries/employees';
 import { useToday } from '@/hooks/useNow';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -29,11 +29,9 @@ const DEFAULT_VALUES: HireValues = {
 
 function HireForm({ title, initialValues }: { title: string; initialValues: HireValues }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const form = useSchemaForm(routes.createEmployee.input, {
     ...DEFAULT_VALUES,
     ...initialValues,
-    hireDate: today,
   });
   const createEmployee = useCreateEmployee();
   return (
@@ -66,25 +64,28 @@ function HireForm({ title, initialValues }: { title: string; initialValues: Hire
 
 export function NewEmployeeScreen(): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const { query, branches, branchFilter } = useSelectedBranch();
   const branchId = branches.length === 1 ? branches[0]?.id : branchFilter;
   return (
     <QueryScreen title={t('staff.add')} query={query}>
-      {() => <HireForm title={t('staff.add')} initialValues={{ branchId }} />}
+      {() => <HireForm title={t('staff.add')} initialValues={{ branchId, hireDate: today }} />}
     </QueryScreen>
   );
 }
 
+/** Rehiring on the day that an employment ended undoes the ending, so it keeps the first `hireDate`. */
+function getRehireValues(employee: Employee, today: string): HireValues {
+  const hireDate = employee.endDate === today ? employee.hireDate : today;
+  return { ...employee, phone: formatPhone(employee.phone ?? ''), hireDate };
+}
+
 export function RehireEmployeeScreen({ route }: ScreenProps<'RehireEmployee'>): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <QueryScreen title={t('staff.rehire')} query={useEmployee({ id: route.params.id })}>
-      {(employee) => (
-        <HireForm
-          title={t('staff.rehire')}
-          initialValues={{ ...employee, phone: formatPhone(employee.phone ?? '') }}
-        />
-      )}
+      {(employee) => <HireForm title={t('staff.rehire')} initialValues={getRehireValues(employee, today)} />}
     </QueryScreen>
   );
 }

@@ -3,22 +3,20 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FilterChips } from '@/components/ui/filter-chips';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryView } from '@/components/ui/query-view';
+import { RowHighlight } from '@/components/ui/row-highlight';
 import { ScrollBody } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
-import { canDecideLeave } from '@/contract/rules/leave';
+import { canDecideLeave, LEAVE_STATUSES, type LeaveStatus } from '@/contract/rules/leave';
 import { useLeaveRequest, useLeaveRequests } from '@/hooks/queries/leave';
 import { useAccess } from '@/hooks/useAccess';
 import { useIsWide } from '@/hooks/useIsWide';
-import { cn } from '@/lib/cn';
 import { LeaveDecisionRow } from './LeaveDecisionRow';
 import { LeaveRequestRow } from './LeaveRequestRow';
 import { LeaveRequestSection } from './LeaveRequestSection';
-
-const FILTERS = ['pending', 'approved', 'all'] as const;
 
 function LeaveRequestPane({ id }: { id: string }): ReactElement {
   const { userId } = useAccess();
@@ -45,27 +43,16 @@ export function BranchLeaveSection({ branchId }: { branchId: string | undefined 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('pending');
+  const [status, setStatus] = useState<LeaveStatus | undefined>('pending');
   const [selectedId, setSelectedId] = useState<string>();
-  const requests = useLeaveRequests({ branchId, status: filter === 'all' ? undefined : filter });
+  const requests = useLeaveRequests({ branchId, status });
 
   function openRequest(id: string): void {
     if (isWide) setSelectedId(id);
     else navigation.navigate('LeaveRequest', { id });
   }
 
-  const filterChips = (
-    <View role="radiogroup" className="flex-row flex-wrap gap-2">
-      {FILTERS.map((option) => (
-        <Chip
-          key={option}
-          label={option === 'all' ? t('common.all') : t(`leave.statuses.${option}`)}
-          isSelected={option === filter}
-          onPress={() => setFilter(option)}
-        />
-      ))}
-    </View>
-  );
+  const statusOptions = LEAVE_STATUSES.map((value) => ({ value, label: t(`leave.statuses.${value}`) }));
   return (
     <SplitView
       detail={
@@ -78,15 +65,15 @@ export function BranchLeaveSection({ branchId }: { branchId: string | undefined 
     >
       <PagedList
         query={requests}
-        header={filterChips}
+        header={<FilterChips options={statusOptions} value={status} onChange={setStatus} />}
         renderItem={(request) => (
-          <View className={cn('-mx-2 rounded-xl px-2', request.id === selectedId && 'bg-link-deep/30')}>
+          <RowHighlight isSelected={request.id === selectedId}>
             <LeaveRequestRow request={request} showsEmployee onPress={() => openRequest(request.id)} />
-          </View>
+          </RowHighlight>
         )}
         empty={{
           icon: TreePalm,
-          title: t(filter === 'pending' ? 'leave.empty.nonePending' : 'leave.empty.title'),
+          title: t(status === 'pending' ? 'leave.empty.nonePending' : 'leave.empty.title'),
           description: t('leave.empty.managerHint'),
         }}
       />

@@ -26,6 +26,7 @@ export function RotaServicesSection({ value, isInvalid, onChange }: RotaServices
   }
   return (
     <Section title={t('rota.services')}>
+      {isInvalid && <InlineError message={t('rota.chooseService')} />}
       <RowGroup>
         <SwitchRow
           label={t('rota.everyService')}
@@ -34,7 +35,6 @@ export function RotaServicesSection({ value, isInvalid, onChange }: RotaServices
           onChange={(isEveryService) => onChange(isEveryService ? null : [])}
         />
       </RowGroup>
-      {isInvalid && <InlineError message={t('rota.chooseService')} />}
       {value && (
         <QueryView query={servicesQuery}>
           {(services) =>

@@ -9,7 +9,7 @@ import type { SelectOption } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { workingDaySchema } from '@/contract/routes/rota';
-import type { OpeningHours, WorkingDay } from '@/contract/rules/rota';
+import { isBreakWithinHours, type OpeningHours, type WorkingDay } from '@/contract/rules/rota';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 const DEFAULT_BREAK = { startTime: '12:00', endTime: '13:00' };
@@ -58,12 +58,15 @@ export function WorkingDaySheet({
 }: WorkingDaySheetProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, setValue } = useSchemaForm(workingDaySchema, day);
-  const { errors, isDirty } = useFormState({ control });
-  const hasBreak = Boolean(useWatch({ control, name: 'break' }));
+  const { isDirty } = useFormState({ control });
+  const [startTime, endTime, dayBreak] = useWatch({ control, name: ['startTime', 'endTime', 'break'] });
+  const hasBreak = dayBreak !== null;
+  // Derived from the values, because the form revalidates only the field that changed.
+  const isBreakOutsideHours = hasBreak && !isBreakWithinHours(dayBreak, { startTime, endTime });
   const options = listTimeOptions(day, openingHours);
 
   function setHasBreak(isEnabled: boolean): void {
-    setValue('break', isEnabled ? DEFAULT_BREAK : null, { shouldDirty: true, shouldValidate: true });
+    setValue('break', isEnabled ? DEFAULT_BREAK : null, { shouldDirty: true });
   }
   return (
     <Sheet title={title} hasUnsavedChanges={isDirty} onClose={onClose}>
@@ -78,7 +81,7 @@ export function WorkingDaySheet({
           <TimeField control={control} name="break.endTime" options={options} />
         </View>
       )}
-      {errors.break?.message ? <InlineError message={errors.break.message} /> : null}
+      {isBreakOutsideHours && <InlineError message={t('rota.fieldErrors.break_outside_hours')} />}
       <Button label={t('rota.applyToDay')} onPress={() => void handleSubmit(onApply)()} />
       <Button
         variant="outline"

@@ -12,13 +12,13 @@ import type { EmptyStateProps } from '@/components/ui/empty-state';
 import { SearchInput } from '@/components/ui/input';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
+import { RowHighlight } from '@/components/ui/row-highlight';
 import { ScrollBody } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
 import { useEmployees } from '@/hooks/queries/employees';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
-import { cn } from '@/lib/cn';
 import { formatPersonName, joinDetails } from '@/lib/format';
 import { EmployeeSection } from './EmployeeSection';
 import { StaffShortcutsRow } from './StaffShortcutsRow';
@@ -86,14 +86,14 @@ export function PeopleSection({ branchId }: { branchId: string | undefined }): R
         query={employees}
         header={header}
         renderItem={({ id, name, avatarUrl, title, branchName }) => (
-          <View className={cn('-mx-2 rounded-xl px-2', id === selectedId && 'bg-link-deep/30')}>
+          <RowHighlight isSelected={id === selectedId}>
             <ListRow
               leading={<Avatar name={name} url={avatarUrl} />}
               title={formatPersonName(name)}
               subtitle={joinDetails(title, showsBranch && branchName)}
               onPress={() => openEmployee(id)}
             />
-          </View>
+          </RowHighlight>
         )}
         empty={getEmptyState()}
       />

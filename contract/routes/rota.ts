@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ACCESS } from '../access';
 import type { ErrorTable } from '../problem';
 import type { RouteTable } from '../route';
+import { isBreakWithinHours } from '../rules/rota';
 import {
   createPageSchema,
   dateSchema,
@@ -19,7 +20,7 @@ const timeSpanSchema = z
 
 export const workingDaySchema = timeSpanSchema
   .safeExtend({ weekday: z.int().min(0).max(6), break: timeSpanSchema.nullable() })
-  .refine((day) => !day.break || (day.startTime < day.break.startTime && day.break.endTime < day.endTime), {
+  .refine((day) => !day.break || isBreakWithinHours(day.break, day), {
     path: ['break'],
     error: 'break_outside_hours',
   });

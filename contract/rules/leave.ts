@@ -7,7 +7,7 @@ export const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] a
 export type LeaveStatus = (typeof LEAVE_STATUSES)[number];
 
 export const HALF_DAY_PARTS = ['morning', 'afternoon'] as const;
-export type HalfDayPart = (typeof HALF_DAY_PARTS)[number];
+type HalfDayPart = (typeof HALF_DAY_PARTS)[number];
 
 export const HALF_DAY_SPLIT_TIME = '13:00';
 export const SICK_LEAVE_BACKDATE_DAYS = 3;

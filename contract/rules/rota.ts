@@ -10,6 +10,10 @@ export interface WorkingDay extends Shift {
   break: TimeSpan | null;
 }
 
+export function isBreakWithinHours(dayBreak: TimeSpan, hours: TimeSpan): boolean {
+  return hours.startTime < dayBreak.startTime && dayBreak.endTime < hours.endTime;
+}
+
 export interface OpeningHours {
   openTime: string;
   closeTime: string;

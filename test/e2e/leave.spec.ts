@@ -34,7 +34,7 @@ test('Leave approval', async ({ openApp, spa }) => {
 
   await expect(findText(partnerPage, /^Approved$/)).toBeVisible();
   await expect(findText(employeePage, 'Balance 10')).toBeVisible();
-  await pressButton(employeePage, /^(Inbox|Notifications)/);
+  await pressButton(employeePage, /^Inbox/);
   await expect(findText(employeePage, 'Leave approved')).toBeVisible();
 });
 

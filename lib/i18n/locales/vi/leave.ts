@@ -63,7 +63,7 @@ export default {
     done: 'Đã rút đơn nghỉ',
   },
   impact: {
-    colleagues: 'Ai cũng nghỉ dịp này',
+    colleagues: 'Đồng nghiệp nghỉ cùng dịp',
     nobodyAway: 'Không ai khác nghỉ trong những ngày này.',
     reasons: { leave: 'Nghỉ phép', pending_leave: 'Đang xin', sick: 'Nghỉ ốm', day_off: 'Nghỉ ca' },
     appointments: 'Lịch hẹn bị ảnh hưởng',
