@@ -5,7 +5,8 @@ const OUTPUT_DIRECTORY = 'dist/server';
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['server/main.ts', 'server/admin.ts'],
+  entryPoints: ['server/main.ts', 'server/admin.ts', 'server/spreadsheets/spreadsheet-worker.ts'],
+  entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   packages: 'external',

@@ -1,6 +1,7 @@
 import { XLSX_CONTENT_TYPE } from '@/contract/routes/exports';
 import type { BinaryOutput, Language } from '@/contract/schemas';
-import { type Cell, runSpreadsheetTask } from './worker-tasks';
+import { runSpreadsheetTask } from './run-task';
+import type { Cell } from './sheet';
 
 const HEADING_PADDING = 3;
 

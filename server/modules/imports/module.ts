@@ -1,3 +1,4 @@
 import type { ServerModule } from '@/server/module';
+import { importHandlers } from './handlers';
 
-export const importsModule = { handlers: {} } satisfies ServerModule;
+export const importsModule = { handlers: importHandlers } satisfies ServerModule;

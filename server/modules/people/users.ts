@@ -5,11 +5,12 @@ import { foldText } from '@/contract/rules/text';
 import { toLocalDate } from '@/contract/rules/time';
 import type { Language } from '@/contract/schemas';
 import type { Db, Transaction } from '@/server/db/database';
-import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
+import { sql, toAssignments } from '@/server/db/sql';
 
 // Without 0, 1, I, L and O, which are misread at a counter.
 const MEMBER_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const MEMBER_CODE_LENGTH = 8;
+const DEFAULT_LANGUAGE: Language = 'vi';
 
 const USER_COLUMNS = sql`id, phone, name, birthday, avatar_url, language, created_at`;
 
@@ -24,6 +25,13 @@ export function getUser(db: Db, userId: string): Promise<User> {
 
 export function findUserByPhone(db: Db, phone: string): Promise<User | undefined> {
   return db.findRow(sql`select ${USER_COLUMNS} from users where phone = ${phone}`);
+}
+
+export async function findUserIdsByPhone(db: Db, phones: string[]): Promise<Map<string, string>> {
+  const users = await db.queryRows<{ id: string; phone: string }>(
+    sql`select id, phone from users where phone = any(${phones})`,
+  );
+  return new Map(users.map((user) => [user.phone, user.id]));
 }
 
 /** Serialises one person's bookings, points and leave. Take this lock before any other. */
@@ -45,28 +53,51 @@ interface NewUser {
   createdAtBranchId?: string;
 }
 
+export type NamedUser = NewUser & { name: string };
+
+/** Skips a user whose phone is taken or whose random member code is in use, so the caller reads back and retries. */
+async function insertUsers(tx: Transaction, users: readonly NamedUser[]): Promise<void> {
+  await tx.execute(sql`
+    insert into users (phone, name, search_name, language, birthday, created_at_branch_id, member_code, created_at)
+    select *, ${tx.now} from unnest(
+      ${users.map((user) => user.phone)}::text[],
+      ${users.map((user) => user.name)}::text[],
+      ${users.map((user) => foldText(user.name))}::text[],
+      ${users.map((user) => user.language ?? DEFAULT_LANGUAGE)}::text[],
+      ${users.map((user) => user.birthday)}::date[],
+      ${users.map((user) => user.createdAtBranchId)}::uuid[],
+      ${users.map(generateMemberCode)}::text[])
+    on conflict do nothing`);
+}
+
 /** A known phone keeps its profile unchanged. A new one needs `name`. */
 export async function findOrCreateUser(tx: Transaction, newUser: NewUser): Promise<User> {
-  const { phone, name, language, birthday, createdAtBranchId } = newUser;
+  const { phone, name } = newUser;
   const existingUser = await findUserByPhone(tx, phone);
   if (existingUser) return existingUser;
   if (!name) throw new ApiError('name_required');
 
-  const values = toInsertValues({
-    phone,
-    name,
-    language,
-    birthday,
-    createdAtBranchId,
-    searchName: foldText(name),
-    memberCode: generateMemberCode(),
-    createdAt: tx.now,
-  });
-  const user = await tx.findRow<User>(
-    sql`insert into users ${values} on conflict do nothing returning ${USER_COLUMNS}`,
+  await insertUsers(tx, [{ ...newUser, name }]);
+  return findOrCreateUser(tx, newUser);
+}
+
+/** `findOrCreateUser` for many people at once. Returns each with its `userId`. */
+export async function findOrCreateUsers<Person extends NamedUser>(
+  tx: Transaction,
+  people: readonly Person[],
+): Promise<(Person & { userId: string })[]> {
+  if (people.length === 0) return [];
+  await insertUsers(tx, people);
+  const userIds = await findUserIdsByPhone(
+    tx,
+    people.map((person) => person.phone),
   );
-  // A conflict means a concurrent request took the phone, or the member code is in use.
-  return user ?? findOrCreateUser(tx, newUser);
+  const storedPeople = people.flatMap((person) => {
+    const userId = userIds.get(person.phone);
+    return userId ? [{ ...person, userId }] : [];
+  });
+  const skippedPeople = people.filter((person) => !userIds.has(person.phone));
+  return [...storedPeople, ...(await findOrCreateUsers(tx, skippedPeople))];
 }
 
 export async function updateUser(

@@ -3,8 +3,10 @@ import type { PointEntry } from '@/contract/routes/points';
 import { sumBy } from '@/contract/rules/money';
 import { allocatePoints, calculateEarnedPoints, getPointsExpiry } from '@/contract/rules/points';
 import type { Transaction } from '@/server/db/database';
-import { sql } from '@/server/db/sql';
+import { type Sql, sql } from '@/server/db/sql';
 import { lockUser } from '../people/users';
+
+const IS_OPENING_BALANCE = sql`reason = 'adjust' and lifetime_delta > 0`;
 
 /** What a ledger row is about. */
 interface PointSource {
@@ -21,23 +23,63 @@ interface Allocation {
   points: number;
 }
 
-async function insertEntry(tx: Transaction, source: PointSource, delta: number): Promise<string> {
-  const { customerId, reason, refId, branchId, note } = source;
-  const lifetimeDelta = reason === 'service' || reason === 'order' ? delta : 0;
-  const { id } = await tx.queryRow<{ id: string }>(sql`
+interface PointChange {
+  customerId: string;
+  delta: number;
+}
+
+/** The one writer of ledger entries. It skips a second opening balance, and returns the ids of the rest. */
+async function insertEntries(
+  tx: Transaction,
+  source: Omit<PointSource, 'customerId'> & { isOpeningBalance?: true },
+  changes: readonly PointChange[],
+): Promise<string[]> {
+  const { reason, refId, branchId, note, isOpeningBalance = false } = source;
+  const countsTowardLifetime = reason === 'service' || reason === 'order' || isOpeningBalance;
+  const customerIds = changes.map((change) => change.customerId);
+  const entries = await tx.queryRows<{ id: string }>(sql`
     insert into point_entries (customer_id, delta, lifetime_delta, reason, ref_id, branch_id, note, at)
-    values (${customerId}, ${delta}, ${lifetimeDelta}, ${reason}, ${refId}, ${branchId}, ${note}, ${tx.now})
+    select customer_id, delta, case when ${countsTowardLifetime} then delta else 0 end,
+      ${reason}, ${refId}, ${branchId}, ${note}, ${tx.now}
+    from unnest(${customerIds}::uuid[], ${changes.map((change) => change.delta)}::bigint[]) as change (customer_id, delta)
+    on conflict (customer_id) where ${IS_OPENING_BALANCE} do nothing
     returning id`);
-  tx.markStale(['points'], { userIds: [customerId], branchId });
-  return id;
+  tx.markStale(['points'], { userIds: customerIds, branchId });
+  return entries.map((entry) => entry.id);
+}
+
+async function insertEntry(tx: Transaction, source: PointSource, delta: number): Promise<string> {
+  const [entryId] = await insertEntries(tx, source, [{ customerId: source.customerId, delta }]);
+  if (!entryId) throw new Error(`no point entry was inserted for customerId ${source.customerId}`);
+  return entryId;
+}
+
+async function insertLots(tx: Transaction, entryIds: string[]): Promise<void> {
+  await tx.execute(sql`
+    insert into point_lots (id, customer_id, remaining, expires_at)
+    select id, customer_id, delta, ${getPointsExpiry(tx.now)} from point_entries where id = any(${entryIds})`);
 }
 
 async function addLot(tx: Transaction, source: PointSource, points: number): Promise<string> {
   const entryId = await insertEntry(tx, source, points);
-  await tx.execute(sql`
-    insert into point_lots (id, customer_id, remaining, expires_at)
-    values (${entryId}, ${source.customerId}, ${points}, ${getPointsExpiry(tx.now)})`);
+  await insertLots(tx, [entryId]);
   return entryId;
+}
+
+/** Credits points brought from an earlier system, once per customer. They also count toward the tier. */
+export async function addOpeningBalances(
+  tx: Transaction,
+  branchId: string,
+  balances: readonly PointChange[],
+): Promise<void> {
+  await insertLots(
+    tx,
+    await insertEntries(tx, { reason: 'adjust', branchId, isOpeningBalance: true }, balances),
+  );
+}
+
+export function selectHasOpeningBalance(customerId: Sql): Sql {
+  return sql`exists (select 1 from point_entries where customer_id = ${customerId} and ${IS_OPENING_BALANCE})`;
 }
 
 /** Writes one entry that takes `allocations` out of their lots. Negative allocations put points back. */
