@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StaffAppointmentCard } from '@/components/appointments/StaffAppointmentCard';
 import { BranchSubtitle } from '@/components/branches/BranchSubtitle';
 import { Columns } from '@/components/ui/columns';
-import { DayStepper } from '@/components/ui/day-stepper';
+import { DateStepper } from '@/components/ui/date-stepper';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
@@ -34,7 +34,7 @@ export function BookingsScreen({
   const header = (
     <Columns>
       {!isRange && (
-        <DayStepper date={from} onChange={(date) => navigation.setParams({ from: date, to: date })} />
+        <DateStepper date={from} onChange={(date) => navigation.setParams({ from: date, to: date })} />
       )}
       <SegmentedTabs
         options={[

@@ -5,12 +5,14 @@ import { KpiSection } from '@/components/dashboard/KpiSection';
 import { SetupChecklistCard } from '@/components/dashboard/SetupChecklistCard';
 import { ShortcutGrid } from '@/components/dashboard/ShortcutGrid';
 import { UpNextSection } from '@/components/dashboard/UpNextSection';
+import { HandoverBanner } from '@/components/rota/HandoverBanner';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Columns } from '@/components/ui/columns';
 import { QueryView } from '@/components/ui/query-view';
 import { Section } from '@/components/ui/section';
 import { ACCESS } from '@/contract/access';
 import { useDashboard } from '@/hooks/queries/dashboard';
+import { useOrderCounts } from '@/hooks/queries/orders';
 import { useAccess } from '@/hooks/useAccess';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
@@ -33,6 +35,7 @@ export function DashboardScreen(): ReactElement {
   const isAdmin = useAccess().hasAccess(ACCESS.admin);
   const branchId = useSelectedBranch().branchFilter;
   const query = useDashboard({ branchId });
+  const badgeCounts = { OrderQueue: useOrderCounts({ branchId }).data?.byStatus.placed };
 
   return (
     <TabScreen
@@ -42,13 +45,17 @@ export function DashboardScreen(): ReactElement {
       isFullWidth
     >
       {isAdmin && <SetupChecklistCard />}
+      <HandoverBanner branchId={branchId} />
       <QueryView query={query}>{(figures) => <KpiSection figures={figures} branchId={branchId} />}</QueryView>
-      {!isWide && <ShortcutGrid screens={DAILY_SCREENS} />}
+      {!isWide && <ShortcutGrid screens={DAILY_SCREENS} badgeCounts={badgeCounts} />}
       <Columns>
         <UpNextSection branchId={branchId} />
         <>
           <Section title={t('dashboard.branchTools')}>
-            <ShortcutGrid screens={isWide ? [...DAILY_SCREENS, ...OCCASIONAL_SCREENS] : OCCASIONAL_SCREENS} />
+            <ShortcutGrid
+              screens={isWide ? [...DAILY_SCREENS, ...OCCASIONAL_SCREENS] : OCCASIONAL_SCREENS}
+              badgeCounts={badgeCounts}
+            />
           </Section>
           {isAdmin && (
             <Section title={t('dashboard.headOffice')}>

@@ -7,12 +7,8 @@ import { FormScreen } from '@/components/ui/form';
 import { SuggestionField } from '@/components/ui/suggestion-field';
 import { routes } from '@/contract/routes';
 import type { Product } from '@/contract/routes/catalog';
-import {
-  useAllProducts,
-  useCreateProduct,
-  useProductToEdit,
-  useUpdateProduct,
-} from '@/hooks/queries/catalog';
+import { useCreateProduct, useProductToEdit, useUpdateProduct } from '@/hooks/queries/catalog';
+import { useProductCategories } from '@/hooks/queries/products';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/lib/navigation';
 import { chooseSubmission } from '@/lib/query/choose-submission';
@@ -21,7 +17,7 @@ function ProductForm({ title, product }: { title: string; product?: Product }): 
   const { t } = useTranslation();
   const form = useSchemaForm(routes.createProduct.input, product ?? { ...NEW_ITEM_VALUES, category: '' });
   const submission = chooseSubmission(product?.id, useCreateProduct(), useUpdateProduct());
-  const categories = useAllProducts({}).data?.map(({ category }) => category) ?? [];
+  const categories = useProductCategories({}).data?.map(({ name }) => name) ?? [];
   return (
     <FormScreen title={title} form={form} {...submission}>
       <FormProvider {...form}>

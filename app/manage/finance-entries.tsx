@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchSubtitle } from '@/components/branches/BranchSubtitle';
 import { EntriesSection } from '@/components/finance/EntriesSection';
-import { DayStepper } from '@/components/ui/day-stepper';
+import { DateStepper } from '@/components/ui/date-stepper';
 import { MonthStepper } from '@/components/ui/month-stepper';
 import { Screen } from '@/components/ui/screen';
 import { toLocalMonth } from '@/contract/rules/time';
@@ -19,7 +19,7 @@ export function FinanceEntriesScreen({
   const { branchId, date, month = currentMonth, kind, category } = params;
 
   const periodPicker = date ? (
-    <DayStepper date={date} onChange={(value) => navigation.setParams({ date: value })} />
+    <DateStepper date={date} onChange={(value) => navigation.setParams({ date: value })} />
   ) : (
     <MonthStepper month={month} onChange={(value) => navigation.setParams({ month: value })} />
   );

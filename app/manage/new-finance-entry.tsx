@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchField } from '@/components/branches/BranchField';
+import { ChipField } from '@/components/ui/chip-field';
 import { DateField, NumberField, SelectField, TextField } from '@/components/ui/fields';
 import { FormScreen } from '@/components/ui/form';
-import { FormField } from '@/components/ui/form-field';
 import { QueryScreen } from '@/components/ui/query-screen';
-import { SegmentedTabs } from '@/components/ui/segmented-tabs';
 import { routes } from '@/contract/routes';
-import { FINANCE_KINDS, type FinanceKind, MANUAL_CATEGORIES } from '@/contract/routes/finance';
+import { FINANCE_KINDS, MANUAL_CATEGORIES } from '@/contract/routes/finance';
 import { useCreateFinanceEntry } from '@/hooks/queries/finance';
 import { useToday } from '@/hooks/useNow';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -39,11 +38,7 @@ function FinanceEntryForm(): ReactElement {
       onSubmit={createEntry.mutate}
       successMessage={t('finance.entries.added')}
     >
-      <FormField control={control} name="kind" label={t('finance.entries.kind')}>
-        {({ value, onChange }) => (
-          <SegmentedTabs options={kindOptions} value={value as FinanceKind} onChange={onChange} />
-        )}
-      </FormField>
+      <ChipField control={control} name="kind" label={t('finance.entries.kind')} options={kindOptions} />
       <NumberField control={control} name="amountVnd" kind="money" label={t('finance.entries.amount')} />
       <SelectField
         control={control}

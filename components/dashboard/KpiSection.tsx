@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Package from 'lucide-react-native/icons/package';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { ChangeText } from '@/components/finance/ChangeText';
 import { KpiCard, KpiGrid } from '@/components/ui/kpi-card';
-import { Notice } from '@/components/ui/notice';
 import type { Dashboard } from '@/contract/routes/dashboard';
 import { calculateChangePct } from '@/contract/rules/finance';
 import { groupDigits } from '@/contract/rules/money';
 import { getWeekday } from '@/contract/rules/time';
-import { useAmountFormatter } from '@/hooks/useAmountFormatter';
 import { useToday } from '@/hooks/useNow';
 import { formatWeekday } from '@/lib/format';
+import { formatCompactVnd } from '@/lib/format-compact-vnd';
+import { LowStockCard } from './LowStockCard';
 
 interface KpiSectionProps {
   figures: Dashboard;
@@ -27,7 +25,6 @@ export function KpiSection({ figures, branchId }: KpiSectionProps): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const formatAmount = useAmountFormatter();
   const changePct = calculateChangePct(figures.revenueLastWeekVnd, figures.revenueTodayVnd);
 
   const revenueCaption =
@@ -41,15 +38,6 @@ export function KpiSection({ figures, branchId }: KpiSectionProps): ReactElement
     );
   return (
     <>
-      {figures.handoverCount > 0 && (
-        <Pressable
-          role="button"
-          onPress={() => navigation.navigate('Handovers')}
-          className="active:opacity-70"
-        >
-          <Notice message={t('dashboard.handovers', { count: figures.handoverCount })} />
-        </Pressable>
-      )}
       <KpiGrid>
         <KpiCard
           icon={CalendarCheck}
@@ -62,20 +50,11 @@ export function KpiSection({ figures, branchId }: KpiSectionProps): ReactElement
           icon={TrendingUp}
           tone="positive"
           label={t('dashboard.revenue')}
-          value={formatAmount(figures.revenueTodayVnd)}
+          value={formatCompactVnd(figures.revenueTodayVnd)}
           caption={revenueCaption}
           onPress={() => navigation.navigate('FinanceEntries', { branchId, date: today, kind: 'income' })}
         />
-        <KpiCard
-          icon={Package}
-          tone="negative"
-          label={t('dashboard.lowStock')}
-          value={groupDigits(figures.lowStockCount)}
-          caption={t('dashboard.products', { count: figures.lowStockCount })}
-          onPress={() =>
-            navigation.navigate('ManageTabs', { screen: 'Inventory', params: { filter: 'low' } })
-          }
-        />
+        <LowStockCard count={figures.lowStockCount} />
         <KpiCard
           icon={TreePalm}
           tone="warning"

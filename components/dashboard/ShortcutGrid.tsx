@@ -17,6 +17,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -37,12 +38,16 @@ const SHORTCUT_ICONS = {
   FranchiseTerms: Handshake,
 };
 
+type ShortcutScreen = keyof typeof SHORTCUT_ICONS;
+
+interface ShortcutGridProps {
+  screens: readonly ShortcutScreen[];
+  /** How many records await action on a screen. */
+  badgeCounts?: Partial<Record<ShortcutScreen, number>>;
+}
+
 /** Tiles, four to a row, that each open a screen. */
-export function ShortcutGrid({
-  screens,
-}: {
-  screens: readonly (keyof typeof SHORTCUT_ICONS)[];
-}): ReactElement {
+export function ShortcutGrid({ screens, badgeCounts = {} }: ShortcutGridProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -59,6 +64,7 @@ export function ShortcutGrid({
             <Text variant="small" tone="main" maxFontSizeMultiplier={1.3} className="text-center">
               {t(`dashboard.shortcuts.${screen}`)}
             </Text>
+            {badgeCounts[screen] ? <CountBadge text={String(badgeCounts[screen])} /> : null}
           </Card>
         </Pressable>
       ))}

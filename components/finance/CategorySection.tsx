@@ -1,4 +1,4 @@
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/ui/card';
@@ -36,7 +36,7 @@ export function CategorySection({ scope, month, onCategoryPress }: CategorySecti
                 onPress={onCategoryPress && (() => onCategoryPress(total))}
               />
             ))}
-            {items.length === 0 && <EmptyState icon={Receipt} title={t('finance.emptyMonth')} />}
+            {items.length === 0 && <EmptyState icon={ReceiptText} title={t('finance.emptyMonth')} />}
           </RowGroup>
         )}
       </QueryView>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -103,7 +103,7 @@ export function EntriesSection({
           />
         )}
         empty={{
-          icon: Receipt,
+          icon: ReceiptText,
           title: t('finance.entries.empty'),
           description: t('finance.entries.emptyHint'),
         }}

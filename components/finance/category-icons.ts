@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Package from 'lucide-react-native/icons/package';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -23,5 +23,5 @@ export const CATEGORY_ICONS: Record<FinanceCategory, LucideIcon> = {
   utilities: Zap,
   marketing: Megaphone,
   insurance_and_tax: Landmark,
-  other: Receipt,
+  other: ReceiptText,
 };

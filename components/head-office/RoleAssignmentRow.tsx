@@ -16,14 +16,14 @@ export function RoleAssignmentRow({ assignment }: { assignment: RoleAssignment }
   const removeRole = useRemoveRole();
   const { id, name, phone, role, job, branchName } = assignment;
   const roleName = job ? t(`common.jobs.${job}`) : t(`common.roles.${role}`);
-  const summary = joinDetails(roleName, branchName ?? t('headOffice.allBranches'));
+  const scopeName = branchName ?? t('headOffice.allBranches');
 
   return (
     <>
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={`${summary}\n${formatPhone(phone)}`}
+        subtitle={`${joinDetails(roleName, formatPhone(phone))}\n${scopeName}`}
         trailing={
           <IconButton
             icon={UserMinus}
@@ -39,7 +39,10 @@ export function RoleAssignmentRow({ assignment }: { assignment: RoleAssignment }
           description={
             role === 'employee'
               ? t('headOffice.roles.removeEmployeeDescription', { name })
-              : t('headOffice.roles.removeDescription', { name, assignment: summary })
+              : t('headOffice.roles.removeDescription', {
+                  name,
+                  assignment: joinDetails(roleName, scopeName),
+                })
           }
           confirmLabel={t('headOffice.roles.remove')}
           mutation={removeRole}

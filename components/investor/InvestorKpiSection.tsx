@@ -10,13 +10,12 @@ import type { ReportScope } from '@/contract/routes/finance';
 import { groupDigits, sumBy } from '@/contract/rules/money';
 import { useBranchStockSummaries } from '@/hooks/queries/dashboard';
 import { useFinanceSummary } from '@/hooks/queries/finance';
-import { useAmountFormatter } from '@/hooks/useAmountFormatter';
 import { TREND_MONTH_COUNT, useTrendRange } from '@/hooks/useTrendRange';
+import { formatCompactVnd } from '@/lib/format-compact-vnd';
 
 /** Renders nothing until both queries have data: the sections below it show their loading and error states. */
 export function InvestorKpiSection({ scope }: { scope: ReportScope }): ReactElement | null {
   const { t } = useTranslation();
-  const formatAmount = useAmountFormatter();
   const range = useTrendRange();
   const months = getVisibleData(useFinanceSummary({ ...range, ...scope }))?.items;
   const stock = getVisibleData(useBranchStockSummaries(scope))?.items;
@@ -30,14 +29,14 @@ export function InvestorKpiSection({ scope }: { scope: ReportScope }): ReactElem
       <KpiCard
         icon={Wallet}
         label={t('finance.incomeOfPeriod', { count: TREND_MONTH_COUNT })}
-        value={formatAmount(incomeVnd)}
+        value={formatCompactVnd(incomeVnd)}
         caption={t('finance.investor.since', { month: range.from })}
       />
       <KpiCard
         icon={TrendingUp}
         tone="positive"
         label={t('finance.profitOfPeriod', { count: TREND_MONTH_COUNT })}
-        value={formatAmount(profitVnd)}
+        value={formatCompactVnd(profitVnd)}
         caption={
           incomeVnd > 0 &&
           profitVnd > 0 &&
@@ -47,7 +46,7 @@ export function InvestorKpiSection({ scope }: { scope: ReportScope }): ReactElem
       <KpiCard
         icon={Package}
         label={t('finance.investor.stockValue')}
-        value={formatAmount(sumBy(stock, (branch) => branch.retailValueVnd))}
+        value={formatCompactVnd(sumBy(stock, (branch) => branch.retailValueVnd))}
         caption={t('finance.investor.atRetailPrices')}
       />
       <KpiCard

@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataTable, type TableColumn } from '@/components/ui/data-table';
+import { BranchTableSection } from '@/components/finance/BranchTableSection';
+import type { TableColumn } from '@/components/ui/data-table';
 import { Pill } from '@/components/ui/pill';
-import { QueryView } from '@/components/ui/query-view';
-import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import type { BranchStock } from '@/contract/routes/dashboard';
 import type { ReportScope } from '@/contract/routes/finance';
 import { groupDigits } from '@/contract/rules/money';
 import { useBranchStockSummaries } from '@/hooks/queries/dashboard';
-import { useAmountFormatter } from '@/hooks/useAmountFormatter';
+import { formatCompactVnd } from '@/lib/format-compact-vnd';
 
 export function StockSummarySection({ scope }: { scope: ReportScope }): ReactElement {
   const { t } = useTranslation();
-  const formatAmount = useAmountFormatter();
   const query = useBranchStockSummaries(scope);
 
   const columns: TableColumn<BranchStock>[] = [
-    {
-      title: t('common.branch.label'),
-      flex: 1.4,
-      renderCell: ({ name }) => <Text variant="label">{name}</Text>,
-    },
     {
       title: t('finance.investor.unitCount'),
       isNumeric: true,
@@ -30,7 +22,7 @@ export function StockSummarySection({ scope }: { scope: ReportScope }): ReactEle
     {
       title: t('finance.investor.stockValue'),
       isNumeric: true,
-      renderCell: ({ retailValueVnd }) => formatAmount(retailValueVnd),
+      renderCell: ({ retailValueVnd }) => formatCompactVnd(retailValueVnd),
     },
     {
       title: t('finance.investor.lowStock'),
@@ -40,9 +32,5 @@ export function StockSummarySection({ scope }: { scope: ReportScope }): ReactEle
       ),
     },
   ];
-  return (
-    <Section title={t('common.tabs.Inventory')}>
-      <QueryView query={query}>{({ items }) => <DataTable columns={columns} rows={items} />}</QueryView>
-    </Section>
-  );
+  return <BranchTableSection title={t('common.tabs.Inventory')} query={query} columns={columns} />;
 }

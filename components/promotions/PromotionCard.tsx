@@ -8,7 +8,6 @@ import { RemoteImage } from '@/components/ui/remote-image';
 import { Text } from '@/components/ui/text';
 import { COLORS } from '@/constants/theme';
 import type { Promotion } from '@/contract/routes/promotions';
-import { joinDetails } from '@/lib/format';
 import { describeOffer } from './describe-offer';
 
 function PromotionBackground({ imageUrl }: { imageUrl: string | null }): ReactElement {
@@ -27,7 +26,7 @@ function PromotionBackground({ imageUrl }: { imageUrl: string | null }): ReactEl
           <View className="absolute inset-0 bg-scrim/55" />
         </>
       ) : (
-        <LotusLogo width={170} className="absolute -bottom-7 -right-5 opacity-40" />
+        <LotusLogo width={150} className="absolute -bottom-8 -right-4 opacity-60" />
       )}
     </>
   );
@@ -57,10 +56,15 @@ export function PromotionCard({ promotion }: { promotion: Promotion }): ReactEle
       <PromotionBackground imageUrl={imageUrl} />
       <View className="gap-0.5">
         <Text variant="caption" tone="main">
-          {joinDetails(t('headOffice.promotions.until', { date: endDate }), branchName)}
+          {t('headOffice.promotions.until', { date: endDate })}
         </Text>
         <Text className="font-bold text-xl">{title}</Text>
-        {offer ? <Text className="pr-16">{offer}</Text> : null}
+        {offer ? <Text>{offer}</Text> : null}
+        {branchName ? (
+          <Text variant="caption" tone="main">
+            {branchName}
+          </Text>
+        ) : null}
       </View>
       <View className="self-start rounded-full bg-main px-4 py-2">
         <Text variant="label" className="text-link-deep">

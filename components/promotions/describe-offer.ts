@@ -5,7 +5,7 @@ const NAMED_ITEM_COUNT = 2;
 
 /** "20% off A, B and 3 more", or null for a promotion without a discount. */
 export function describeOffer({ discountPct, itemNames }: Promotion): string | null {
-  if (discountPct === 0) return null;
+  if (discountPct === 0 || itemNames.length === 0) return null;
   const namedItems = itemNames.slice(0, NAMED_ITEM_COUNT).join(', ');
   const otherCount = itemNames.length - NAMED_ITEM_COUNT;
   const items =

@@ -10,7 +10,7 @@ interface EditorScreenProps<Data> {
   children(record: Data | undefined): ReactElement;
 }
 
-/** Adds or edits a record. The form never starts from the cache, which would save outdated values back. */
+/** Adds or edits a record. The form waits for a fetch, since cached values may be outdated and would be saved back. */
 export function EditorScreen<Data>({ title, query, children }: EditorScreenProps<Data>): ReactElement {
   if (!query.isEnabled) return children(undefined);
   const data = query.isFetchedAfterMount ? query.data : undefined;

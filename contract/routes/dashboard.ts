@@ -17,7 +17,6 @@ const dashboardSchema = z.object({
   revenueLastWeekVnd: z.int(),
   lowStockCount: z.int(),
   pendingLeaveCount: z.int(),
-  handoverCount: z.int(),
 });
 export type Dashboard = z.output<typeof dashboardSchema>;
 

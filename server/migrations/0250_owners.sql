@@ -6,6 +6,7 @@ create index promotions_to_announce on promotions (end_date) where active and an
 
 -- Head office lists the entries of all branches together.
 create index on finance_entries (date, id);
+create index on finance_entries (category, date, id);
 create index finance_entries_income on finance_entries (branch_id, date) include (amount_vnd, created_at)
   where kind = 'income';
 

@@ -76,12 +76,6 @@ describe('in a staffed branch', () => {
     expect((await getDashboard()).pendingLeaveCount).toBe(1);
   });
 
-  test('an appointment outside new opening hours is counted for handover', async () => {
-    await bookAppointment({ time: '10:00' });
-    await spa.admin.call('updateBranch', { id: spa.branchId, openTime: '12:00' });
-    expect((await getDashboard()).handoverCount).toBe(1);
-  });
-
   test('unfinished appointments come soonest first, without completed ones', async () => {
     await spa.completeVisit();
     const later = await bookAppointment({ date: TODAY, time: '16:00' });

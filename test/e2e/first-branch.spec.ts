@@ -19,57 +19,57 @@ function runAdminGrant(server) {
 }
 
 async function signIn({ openApp, server }, phone) {
-  const page = await openApp(null);
-  await fillField(page, 'Phone number', phone);
-  await pressButton(page, 'Send code');
-  await expect(findText(page, 'Enter your code')).toBeVisible();
-  await fillField(page, 'One-time code', server.getLastCode(phone));
+  const page = await openApp(null, { locale: 'vi-VN' });
+  await fillField(page, 'Số điện thoại', phone);
+  await pressButton(page, 'Gửi mã');
+  await expect(findText(page, 'Mã đã gửi đến')).toBeVisible();
+  await fillField(page, 'Mã xác thực', server.getLastCode(phone));
   return page;
 }
 
 async function submitForm(page, textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) await fillField(page, label, text);
-  await pressButton(page, 'Save');
+  await pressButton(page, 'Lưu');
 }
 
 async function completeChecklist(page) {
-  await pressButton(page, /^Add a branch/);
-  await submitForm(page, { Name: 'Senlam Huế', City: 'Huế', Address: '5 Lê Lợi' });
+  await pressButton(page, /^Thêm chi nhánh/);
+  await submitForm(page, { Tên: 'Senlam Huế', 'Tỉnh, thành phố': 'Huế', 'Địa chỉ': '5 Lê Lợi' });
   await saveScreenshot(page, 'owners-checklist');
 
-  await pressButton(page, /^Add a service/);
-  await pressButton(page, /^Category/);
-  await chooseOption(page, 'Acne treatment');
-  await submitForm(page, { Name: 'Điều trị mụn', 'Duration in minutes': '60', Price: '450000' });
+  await pressButton(page, /^Thêm dịch vụ/);
+  await pressButton(page, /^Nhóm/);
+  await chooseOption(page, 'Trị mụn');
+  await submitForm(page, { Tên: 'Điều trị mụn', 'Thời lượng (phút)': '60', Giá: '450000' });
 
-  await pressButton(page, /^Add a therapist/);
+  await pressButton(page, /^Thêm kỹ thuật viên/);
   await submitForm(page, {
-    'Phone number': THERAPIST_PHONE,
-    'Full name': 'Lê Bảo Trâm',
-    Title: 'Kỹ thuật viên',
-    'Base salary': '8000000',
+    'Số điện thoại': THERAPIST_PHONE,
+    'Họ và tên': 'Lê Bảo Trâm',
+    'Chức danh': 'Kỹ thuật viên',
+    'Lương cơ bản': '8000000',
   });
 }
 
 async function grantInvestorRole(page) {
-  await pressButton(page, 'Roles');
-  await pressButton(page, 'Grant role');
-  await chooseOption(page, /^Investor/);
-  await pressButton(page, /^Branch:/);
+  await pressButton(page, 'Vai trò');
+  await pressButton(page, 'Cấp vai trò');
+  await chooseOption(page, /^Nhà đầu tư/);
+  await pressButton(page, /^Chi nhánh:/);
   await chooseOption(page, /Senlam Huế/);
-  await submitForm(page, { 'Phone number': INVESTOR_PHONE, 'Full name': 'Hoàng Gia Huy' });
-  await expect(findText(page, 'Investor · Senlam Huế')).toBeVisible();
-  await pressButton(page, 'Back');
+  await submitForm(page, { 'Số điện thoại': INVESTOR_PHONE, 'Họ và tên': 'Hoàng Gia Huy' });
+  await expect(findText(page, 'Nhà đầu tư · 090 000 0003')).toBeVisible();
+  await pressButton(page, 'Quay lại');
 }
 
 async function signUpAndBook(page) {
-  await fillField(page, 'Full name', 'Nguyễn Thu Hà');
-  await pressButton(page, 'Continue');
-  await openTab(page, 'Book');
+  await fillField(page, 'Họ và tên', 'Nguyễn Thu Hà');
+  await pressButton(page, 'Tiếp tục');
+  await openTab(page, 'Đặt lịch');
   await pressButton(page, /Senlam Huế/);
   await pressButton(page, /Điều trị mụn/);
   await chooseOption(page, '10:00');
-  await pressButton(page, /^Confirm/);
+  await pressButton(page, /^Xác nhận/);
 }
 
 test("an empty chain reaches its first income, on an investor's open screen", async ({ openApp, server }) => {
@@ -80,11 +80,11 @@ test("an empty chain reaches its first income, on an investor's open screen", as
   await grantInvestorRole(adminPage);
 
   const investorPage = await signIn({ openApp, server }, INVESTOR_PHONE);
-  await expect(findText(investorPage, 'No income or expense this month')).toBeVisible();
+  await expect(findText(investorPage, 'Tháng này chưa có thu chi')).toBeVisible();
 
   await signUpAndBook(await signIn({ openApp, server }, CUSTOMER_PHONE));
-  await pressButton(adminPage, /^Bookings today 1/);
-  for (const action of ['Confirm', 'Start', 'Complete']) await pressButton(adminPage, action);
+  await pressButton(adminPage, /^Lịch hôm nay 1/);
+  for (const action of ['Xác nhận', 'Bắt đầu', 'Hoàn thành']) await pressButton(adminPage, action);
 
   await expect(findText(investorPage, '+450.000 ₫')).toBeVisible();
 });

@@ -7,6 +7,7 @@ test('Investor read-only', async ({ openApp, spa }) => {
   await spa.completeVisit();
   const page = await openApp(spa.investor);
   await expect(page.getByRole('heading', { name: 'Finance' })).toBeVisible();
+  await expect(page.getByRole('img', { name: /by month, 04\/2026 to 03\/2027/ })).toBeVisible();
   await expect(findText(page, '+450.000 ₫')).toBeVisible();
 
   await expect(findButton(page, /add|edit|save|reverse|remove|delete/i)).toHaveCount(0);

@@ -22,8 +22,7 @@ export function getDashboard(db: Db, scope: Scope, branchId: string | undefined)
       (select count(*) from branch_stock join branches b on b.id = branch_id
         where is_low and b.active and ${isInScope}) as low_stock_count,
       (select count(*) from leave_requests r join employees e on e.user_id = r.employee_id
-        where r.status = 'pending' and ${isInScope}) as pending_leave_count,
-      (select count(*) from appointments where needs_handover and ${isInScope}) as handover_count
+        where r.status = 'pending' and ${isInScope}) as pending_leave_count
     from appointments a
     where ${isInScope} and ${matchStartDates(today, today)}`);
 }

@@ -9,8 +9,6 @@ export default {
   products_one: 'product',
   pendingLeave: 'Pending leave',
   toDecide: 'to decide',
-  handovers: '{{count}} appointments need a new therapist or time',
-  handovers_one: '{{count}} appointment needs a new therapist or time',
   upNext: 'Up next',
   wholeDay: 'Whole day',
   nothingNext: 'No more bookings today',
@@ -36,9 +34,6 @@ export default {
   bookings: {
     title: 'Bookings',
     unfinished: 'Not finished',
-    date: 'Date',
-    previousDay: 'Previous day',
-    nextDay: 'Next day',
     empty: 'No bookings',
     emptyHint: 'Try another day, or book a customer in at the front desk.',
   },

@@ -11,7 +11,6 @@ export default {
   products: 'sản phẩm',
   pendingLeave: 'Đơn nghỉ chờ',
   toDecide: 'cần duyệt',
-  handovers: '{{count}} lịch hẹn cần đổi kỹ thuật viên hoặc đổi giờ',
   upNext: 'Sắp đến',
   wholeDay: 'Cả ngày',
   nothingNext: 'Hôm nay không còn lịch hẹn',
@@ -37,9 +36,6 @@ export default {
   bookings: {
     title: 'Lịch hẹn',
     unfinished: 'Chưa xong',
-    date: 'Ngày',
-    previousDay: 'Ngày trước',
-    nextDay: 'Ngày sau',
     empty: 'Không có lịch hẹn',
     emptyHint: 'Hãy chọn ngày khác, hoặc đặt lịch cho khách tại quầy lễ tân.',
   },
