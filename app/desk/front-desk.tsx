@@ -10,6 +10,7 @@ import { type BookingPreset, DeskBookingSheet } from '@/components/desk/DeskBook
 import { DeskShortcutsRow } from '@/components/desk/DeskShortcutsRow';
 import { DeskSidePanel } from '@/components/desk/DeskSidePanel';
 import { FindCustomerButtons } from '@/components/desk/FindCustomerButtons';
+import { HandoverBanner } from '@/components/rota/HandoverBanner';
 import { DateStepper } from '@/components/ui/date-stepper';
 import { Screen } from '@/components/ui/screen';
 import { ACCESS } from '@/contract/access';
@@ -56,6 +57,7 @@ function BranchDesk({ branchId }: { branchId: string }): ReactElement {
             />
             <BookingButtonsRow branchId={branchId} date={date >= today ? date : undefined} />
           </View>
+          <HandoverBanner branchId={branchId} />
           <DayBoardSection
             branchId={branchId}
             date={date}

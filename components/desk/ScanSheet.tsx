@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { LIMITS } from '@/contract/limits';
 import type { Customer } from '@/contract/routes/customers';
+import { normalizeMemberCode } from '@/contract/rules/member-code';
 import { useCustomers } from '@/hooks/queries/customers';
 import { useServeCustomer } from '@/hooks/useServeCustomer';
 import { describeError } from '@/lib/api/errors';
@@ -24,8 +24,8 @@ interface ScanSheetProps {
 export function ScanSheet({ branchId, onSelect, onTypeInstead, onClose }: ScanSheetProps): ReactElement {
   const { t } = useTranslation();
   const [scannedText, setScannedText] = useState('');
-  const q = scannedText.trim().slice(0, LIMITS.nameLength);
-  const search = useCustomers(q ? { branchId, q } : null);
+  const memberCode = normalizeMemberCode(scannedText);
+  const search = useCustomers(memberCode ? { branchId, q: memberCode } : null);
   const { serveCustomer, error: serveError } = useServeCustomer(branchId, onSelect);
 
   const matches = search.isPlaceholderData ? undefined : search.data;
@@ -35,6 +35,7 @@ export function ScanSheet({ branchId, onSelect, onTypeInstead, onClose }: ScanSh
   });
   useEffect(() => serveScannedCustomer(), [customer?.id]);
 
+  const isUnknownCode = memberCode ? matches !== undefined && !customer : scannedText !== '';
   const error = search.error ?? serveError;
   return (
     <Sheet title={t('desk.scan.title')} onClose={onClose}>
@@ -42,7 +43,7 @@ export function ScanSheet({ branchId, onSelect, onTypeInstead, onClose }: ScanSh
       <Text variant="caption" className="text-center">
         {t('desk.scan.hint')}
       </Text>
-      {matches && !customer && <InlineError message={t('desk.scan.unknownCode')} />}
+      {isUnknownCode && <InlineError message={t('desk.scan.unknownCode')} />}
       {search.isPaused && <InlineError message={t('common.offline.writeDisabled')} />}
       {error && <InlineError message={describeError(error)} />}
       <Button variant="outline" icon={Keyboard} label={t('desk.scan.typeInstead')} onPress={onTypeInstead} />

@@ -1,6 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CourseSwitchRow } from '@/components/courses/CourseSwitchRow';
 import { ListRow } from '@/components/ui/list-row';
 import { Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
@@ -9,6 +10,7 @@ import type { Service } from '@/contract/routes/catalog';
 import { addMinutes } from '@/contract/rules/time';
 import { useStartWalkIn } from '@/hooks/queries/desk';
 import { useTherapists } from '@/hooks/queries/slots';
+import { useCourseChoice } from '@/hooks/useCourseChoice';
 import { useNow } from '@/hooks/useNow';
 import { formatTimeRange } from '@/lib/format';
 import { showSuccess } from '@/lib/toast';
@@ -30,12 +32,14 @@ export function StartWalkInSheet({
   const now = useNow();
   const serviceId = service.id;
   const therapists = useTherapists({ branchId, serviceId }).data ?? [];
+  const courseChoice = useCourseChoice({ serviceId, customerId });
   const startWalkIn = useStartWalkIn();
   const [therapistId, setTherapistId] = useState<string | null>(null);
 
   function startService(): void {
+    courseChoice.pinCourse();
     startWalkIn.mutate(
-      { branchId, customerId, serviceId, therapistId },
+      { branchId, customerId, serviceId, therapistId, courseId: courseChoice.courseId },
       {
         onSuccess({ therapistName }) {
           showSuccess(t('desk.walkInStarted', { name: therapistName }));
@@ -58,6 +62,7 @@ export function StartWalkInSheet({
         value={therapistId}
         onChange={setTherapistId}
       />
+      <CourseSwitchRow choice={courseChoice} />
       <WriteButton label={t('desk.startNow')} mutation={startWalkIn} onPress={startService} />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { OffSickButton } from '@/components/rota/OffSickButton';
 import { getShortName } from '@/components/ui/avatar';
 import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -49,6 +50,7 @@ export function TherapistHeaderButton({ column, date, width }: TherapistHeaderBu
               />
             ))}
           </RowGroup>
+          <OffSickButton employeeId={column.therapistId} name={name} date={date} />
         </Sheet>
       )}
     </>

@@ -7,7 +7,6 @@ import type { BillSummary } from '@/contract/routes/bills';
 import { formatVnd } from '@/contract/rules/money';
 import { formatBillNumber } from '@/contract/rules/till';
 import { formatDateTime } from '@/contract/rules/time';
-import { joinDetails } from '@/lib/format';
 
 interface BillRowProps {
   bill: BillSummary;
@@ -20,7 +19,7 @@ export function BillRow({ bill, title, onPress }: BillRowProps): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(formatDateTime(bill.paidAt), formatBillNumber(bill.number))}
+      subtitle={`${formatBillNumber(bill.number)}\n${formatDateTime(bill.paidAt)}`}
       trailing={
         <View className="items-end">
           <Text variant="strong">{formatVnd(bill.totalVnd)}</Text>

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { ACCESS } from '@/contract/access';
 import type { Bill, Refund } from '@/contract/routes/bills';
-import { formatVnd } from '@/contract/rules/money';
+import { formatVnd, sumBy } from '@/contract/rules/money';
 import { formatBillNumber } from '@/contract/rules/till';
 import { formatDateTime } from '@/contract/rules/time';
 import { useBill } from '@/hooks/queries/till';
@@ -22,6 +22,7 @@ import { BillTotalsSection } from './BillTotalsSection';
 function ReceiptCard({ bill }: { bill: Bill }): ReactElement {
   const { t } = useTranslation();
   const { changeVnd } = bill;
+  const cashVnd = sumBy(bill.payments, ({ method, amountVnd }) => (method === 'cash' ? amountVnd : 0));
   return (
     <RowGroup>
       <View className="items-center gap-1 py-4">
@@ -55,7 +56,12 @@ function ReceiptCard({ bill }: { bill: Bill }): ReactElement {
         {bill.payments.map(({ method, amountVnd }, index) => (
           <AmountRow key={index} label={t(`till.methods.${method}`)} amountVnd={amountVnd} />
         ))}
-        {changeVnd > 0 && <AmountRow label={t('till.changeGiven')} amountVnd={changeVnd} tone="muted" />}
+        {changeVnd > 0 && (
+          <>
+            <AmountRow label={t('till.cashReceived')} amountVnd={cashVnd + changeVnd} tone="muted" />
+            <AmountRow label={t('till.change')} amountVnd={changeVnd} tone="muted" />
+          </>
+        )}
         <Text variant="small" className="pt-2 text-center">
           {t('till.notTaxInvoice')}
         </Text>

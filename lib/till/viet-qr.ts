@@ -8,10 +8,14 @@ const RECEIVING_BANKS = Banks.filter(
   (bank) => !bank.deprecated && bank.vietQRStatus !== VietQRStatus.NOT_SUPPORTED,
 );
 
-/** One option per BIN: a digital brand shares the BIN of the bank behind it. */
+/** One option per BIN: the library can list a renamed bank under both names. */
 export const BANK_OPTIONS = [...new Set(RECEIVING_BANKS.map((bank) => bank.bin))].map((bin) => {
   const banks = RECEIVING_BANKS.filter((bank) => bank.bin === bin);
-  return { value: bin, label: banks.map((bank) => bank.shortName).join(' / '), description: banks[0]?.name };
+  return {
+    value: bin,
+    label: banks.map((bank) => bank.shortName).join(' / '),
+    description: banks.at(-1)?.name,
+  };
 });
 
 export function findBankName(bankBin: string): string | undefined {

@@ -1,14 +1,17 @@
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { countOutcomes } from '@/test/support/api-client';
 import { createStaffedBranch } from '@/test/support/branch';
 import { createCoursePlan } from '@/test/support/courses';
+import { getPaymentReference, sendConfirmation, startPaymentGateway } from '@/test/support/payment-gateway';
 import { createStockedShop } from '@/test/support/shop';
 import { setUpServer } from '@/test/support/suite-server';
 import { getCommission, getMonthIncome, getTillDay, payBill, payVisit } from '@/test/support/till';
 
 const REFUND = { method: 'cash', reason: 'Khách bị kích ứng' };
 
-const server = setUpServer();
+const gateway = await startPaymentGateway();
+const server = setUpServer(() => ({ adapters: { payments: gateway.provider } }));
+afterAll(() => gateway.stop());
 
 let spa;
 beforeEach(async () => {
@@ -89,4 +92,23 @@ test('refunding a course pays its unused sessions from the till', async () => {
 
   await spa.partner.call('refundCourse', { ...REFUND, id: courseId, method: 'transfer' });
   expect((await getTillDay(spa)).netVnd).toEqual({ cash: 1_000_000, transfer: -666_667, terminal: 0 });
+});
+
+test('a refund through the payment gateway leaves the till unchanged', async () => {
+  const shop = await createStockedShop(spa);
+  const order = await shop.placeOrder({ payMethod: 'card' });
+  await sendConfirmation(server, {
+    reference: getPaymentReference(order),
+    status: 'paid',
+    amountVnd: 200_000,
+  });
+  await shop.advanceOrder(order);
+
+  await spa.partner.call('refundOrder', {
+    ...REFUND,
+    id: order.id,
+    lines: shop.buildOrder().lines,
+    restock: true,
+  });
+  expect((await getTillDay(spa)).netVnd).toEqual({ cash: 0, transfer: 0, terminal: 0 });
 });

@@ -20,7 +20,6 @@ export default {
   methods: { cash: 'Tiền mặt', transfer: 'Chuyển khoản', terminal: 'Thẻ', split: 'Kết hợp' },
   cashReceived: 'Khách đưa',
   change: 'Tiền thừa',
-  changeGiven: 'Đã trả lại khách',
   short: 'Còn thiếu',
   restInCash: 'Còn lại trả tiền mặt',
   splitExceedsTotal: 'Đang nhiều hơn tổng tiền {{excessVnd, vnd}}.',
@@ -28,7 +27,7 @@ export default {
   pay: 'Thu tiền',
   paid: 'Đã thu {{totalVnd, vnd}}',
   outcomeUnknown:
-    'Chưa nhận được kết quả thu tiền. Hãy thử lại để kiểm tra: khoản này sẽ không bị ghi hai lần.',
+    'Chưa nhận được kết quả thu tiền. Hãy thử lại trước khi rời phiếu này: khoản này sẽ không bị ghi hai lần.',
   viewReceipt: 'Xem biên nhận',
   receipt: 'Biên nhận',
   receipts: 'Biên nhận',
