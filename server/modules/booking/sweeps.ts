@@ -22,9 +22,11 @@ function createStatusSweep(status: AppointmentStatus, matchDue: (now: Date) => S
   );
 }
 
+// An appointment that the branch cannot serve is not confirmed to the customer.
 export const confirmDueAppointments = createStatusSweep(
   'confirmed',
-  (now) => sql`status = 'pending' and status_changed_at <= ${addMinutes(now, -AUTO_CONFIRM_MINUTES)}`,
+  (now) =>
+    sql`status = 'pending' and not needs_handover and status_changed_at <= ${addMinutes(now, -AUTO_CONFIRM_MINUTES)}`,
 );
 
 // An appointment that the branch could not serve is not the customer's no-show: it stays on the desk's list.
