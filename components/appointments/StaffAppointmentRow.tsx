@@ -9,14 +9,18 @@ import { toLocalDate, toLocalTime } from '@/contract/rules/time';
 import { formatPersonName, formatShortDate, joinDetails } from '@/lib/format';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 
+export interface StaffAppointmentProps {
+  appointment: Appointment;
+  showsDate?: boolean;
+  showsBranch?: boolean;
+}
+
 /** An appointment as staff see it. It opens the detail. */
 export function StaffAppointmentRow({
   appointment,
   showsDate,
-}: {
-  appointment: Appointment;
-  showsDate?: boolean;
-}): ReactElement {
+  showsBranch,
+}: StaffAppointmentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, startAt, customerName, serviceName, therapistName, status, checkedInAt } = appointment;
@@ -28,6 +32,7 @@ export function StaffAppointmentRow({
         serviceName,
         appointment.courseId && t('courses.course'),
         getShortName(therapistName),
+        showsBranch && appointment.branchName,
         checkedInAt && isAwaitingService(status) && t('booking.events.checked_in'),
       )}
       trailing={<AppointmentStatusPill status={status} />}
