@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BranchName } from '@/components/inventory/BranchName';
+import { BranchSubtitle } from '@/components/branches/BranchSubtitle';
 import { StockItemSection } from '@/components/inventory/StockItemSection';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/lib/navigation';
@@ -11,7 +11,7 @@ export function StockItemScreen({ route }: ScreenProps<'StockItem'>): ReactEleme
   return (
     <Screen
       title={t('inventory.itemTitle')}
-      subtitle={<BranchName branchId={branchId} />}
+      subtitle={<BranchSubtitle fixedBranchId={branchId} />}
       isScrollable={false}
     >
       <StockItemSection branchId={branchId} productId={productId} />

@@ -1,7 +1,7 @@
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BranchName } from '@/components/inventory/BranchName';
+import { BranchSubtitle } from '@/components/branches/BranchSubtitle';
 import { StocktakeReviewSheet } from '@/components/inventory/StocktakeReviewSheet';
 import { StocktakeRow } from '@/components/inventory/StocktakeRow';
 import { Button } from '@/components/ui/button';
@@ -35,7 +35,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>): ReactEleme
   return (
     <Screen
       title={t('inventory.stocktake.title')}
-      subtitle={<BranchName branchId={branchId} />}
+      subtitle={<BranchSubtitle fixedBranchId={branchId} />}
       isScrollable={false}
       footer={
         <Button

@@ -3,19 +3,24 @@ import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { SpreadsheetTasks } from './tasks';
 
-const MAX_HEAP_MB = 768;
-const TASK_TIMEOUT_MS = 60_000;
+const MAX_HEAP_MB = 1024;
+const TASK_TIMEOUT_MS = 100_000;
 
 // The worker is a sibling file both in the source tree (.ts, which needs a loader) and in the build (.js).
 const FILE_EXTENSION = path.extname(__filename);
 const WORKER_PATH = path.join(__dirname, `spreadsheet-worker${FILE_EXTENSION}`);
 const LOADER_ARGUMENTS = FILE_EXTENSION === '.ts' ? ['--require', 'tsx/cjs'] : [];
 
-/** Runs a task in a thread of its own, with limits on memory and time, so that the server keeps answering. */
-export async function runSpreadsheetTask<Name extends keyof SpreadsheetTasks>(
+type TaskName = keyof SpreadsheetTasks;
+type TaskInput<Name extends TaskName> = Parameters<SpreadsheetTasks[Name]>[0];
+type TaskOutput<Name extends TaskName> = Awaited<ReturnType<SpreadsheetTasks[Name]>>;
+
+let previousTaskEnd: Promise<unknown> = Promise.resolve();
+
+async function runInWorker<Name extends TaskName>(
   taskName: Name,
-  input: Parameters<SpreadsheetTasks[Name]>[0],
-): Promise<Awaited<ReturnType<SpreadsheetTasks[Name]>>> {
+  input: TaskInput<Name>,
+): Promise<TaskOutput<Name>> {
   const worker = new Worker(WORKER_PATH, {
     workerData: { taskName, input },
     execArgv: LOADER_ARGUMENTS,
@@ -27,4 +32,15 @@ export async function runSpreadsheetTask<Name extends keyof SpreadsheetTasks>(
   } finally {
     await worker.terminate();
   }
+}
+
+/** Runs a task in a thread of its own, so that the server keeps answering. Tasks run one at a time, to bound memory. */
+export function runSpreadsheetTask<Name extends TaskName>(
+  taskName: Name,
+  input: TaskInput<Name>,
+): Promise<TaskOutput<Name>> {
+  const output = previousTaskEnd.then(() => runInWorker(taskName, input));
+  // Resolving to undefined keeps the queue from holding on to a large output.
+  previousTaskEnd = Promise.allSettled([output]).then(() => undefined);
+  return output;
 }

@@ -47,6 +47,7 @@ async function lockLines(
   const productIds = mergedLines.map((line) => line.productId);
   const quantities = mergedLines.map((line) => line.qty);
   tx.markStale(['stock'], { branchId });
+  // PostgreSQL checks `reserved >= 0` on the proposed row before it sees the conflict, hence abs().
   return tx.queryRows(sql`
     with line as (
       select product_id, qty, qty * ${reservedPerUnit} as reserved_delta
