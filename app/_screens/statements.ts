@@ -1,6 +1,7 @@
 import { ACCESS } from '@/contract/access';
 import type { ScreenTable } from '@/lib/navigation';
 import { FranchiseTermsScreen } from '../manage/franchise-terms';
+import { InterBranchVisitsScreen } from '../manage/inter-branch-visits';
 import { MonthCloseScreen } from '../manage/month-close';
 import { StatementScreen } from '../manage/statement';
 import { StatementsScreen } from '../manage/statements';
@@ -9,6 +10,7 @@ export interface StatementsParams {
   Statements: { branchId?: string; from?: string; to?: string } | undefined;
   Statement: { id: string };
   MonthClose: { branchId: string; month: string };
+  InterBranchVisits: { branchId: string; month: string };
   FranchiseTerms: undefined;
 }
 
@@ -16,5 +18,10 @@ export const statementsScreens: ScreenTable<StatementsParams> = {
   Statements: { component: StatementsScreen, path: 'statements', access: ACCESS.owner },
   Statement: { component: StatementScreen, path: 'statements/:id', access: ACCESS.owner },
   MonthClose: { component: MonthCloseScreen, path: 'month-close/:branchId/:month', access: ACCESS.manager },
+  InterBranchVisits: {
+    component: InterBranchVisitsScreen,
+    path: 'inter-branch-visits/:branchId/:month',
+    access: ACCESS.manager,
+  },
   FranchiseTerms: { component: FranchiseTermsScreen, path: 'franchise-terms', access: ACCESS.admin },
 };

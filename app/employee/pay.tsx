@@ -9,6 +9,7 @@ import { FigureCard } from '@/components/ui/figure-card';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { getVisibleData } from '@/components/ui/query-view';
+import { RowHighlight } from '@/components/ui/row-highlight';
 import { ScrollBody } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SplitView } from '@/components/ui/split-view';
@@ -28,7 +29,7 @@ export function PayScreen(): ReactElement {
   const { selectedPayslip, openPayslip } = usePayslipSelection(payslips);
   const [latestPayslip] = payslips;
 
-  const header = latestPayslip && (
+  const header = latestPayslip && !selectedPayslip && (
     <>
       <FigureCard
         label={t('payroll.netPayOfMonth', { month: latestPayslip.month })}
@@ -59,12 +60,14 @@ export function PayScreen(): ReactElement {
           query={query}
           header={header}
           renderItem={({ id, month, netVnd, publishedAt }) => (
-            <ListRow
-              title={formatMonthOfYear(month)}
-              subtitle={publishedAt && t('payroll.publishedOn', { date: toLocalDate(publishedAt) })}
-              trailing={<Text variant="strong">{maskAmount(formatVnd(netVnd), isMasked)}</Text>}
-              onPress={() => openPayslip(id)}
-            />
+            <RowHighlight isSelected={id === selectedPayslip?.id}>
+              <ListRow
+                title={formatMonthOfYear(month)}
+                subtitle={publishedAt && t('payroll.publishedOn', { date: toLocalDate(publishedAt) })}
+                trailing={<Text variant="strong">{maskAmount(formatVnd(netVnd), isMasked)}</Text>}
+                onPress={() => openPayslip(id)}
+              />
+            </RowHighlight>
           )}
           empty={{ icon: Wallet, title: t('payroll.empty'), description: t('payroll.emptyHint') }}
         />

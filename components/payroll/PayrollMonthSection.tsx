@@ -8,6 +8,7 @@ import { MonthStepper } from '@/components/ui/month-stepper';
 import { PagedList } from '@/components/ui/paged-list';
 import { Pill } from '@/components/ui/pill';
 import { getVisibleData } from '@/components/ui/query-view';
+import { RowHighlight } from '@/components/ui/row-highlight';
 import { ScrollBody } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
 import type { Payslip } from '@/contract/routes/payroll';
@@ -87,11 +88,13 @@ export function PayrollMonthSection({
         query={{ ...query, data: payroll?.payslips }}
         header={header}
         renderItem={(payslip) => (
-          <EmployeePayslipRow
-            payslip={payslip}
-            isOutdated={payroll?.outdatedPayslipIds.includes(payslip.id)}
-            onPress={() => openPayslip(payslip.id)}
-          />
+          <RowHighlight isSelected={payslip === selectedPayslip}>
+            <EmployeePayslipRow
+              payslip={payslip}
+              isOutdated={payroll?.outdatedPayslipIds.includes(payslip.id)}
+              onPress={() => openPayslip(payslip.id)}
+            />
+          </RowHighlight>
         )}
         empty={{
           icon: Wallet,

@@ -28,7 +28,7 @@ function DeleteLineButton({ payslipId, line }: { payslipId: string; line: Paysli
         icon={Trash2}
         label={t('payroll.deleteLine', { label })}
         onPress={dialog.open}
-        className="-mr-3"
+        className="-ml-3 -mr-2"
       />
       {dialog.isOpen && (
         <MutationDialog
@@ -61,13 +61,13 @@ export function PayslipLineRow({
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-2">
+      {isDeletable && <DeleteLineButton payslipId={payslipId} line={line} />}
       <Text variant="caption" className="flex-1 py-1">
         {describeLine(line, t)}
       </Text>
       <Text variant="caption" tone="secondary">
         {maskAmount(formatVnd(line.amountVnd), isMasked)}
       </Text>
-      {isDeletable && <DeleteLineButton payslipId={payslipId} line={line} />}
     </View>
   );
 }

@@ -48,7 +48,8 @@ export function MonthChecklistCard({
     navigation.navigate('FranchiseTerms');
   }
   const pressHandlers = {
-    appointments: () => navigation.navigate('Bookings', { branchId, from: firstDate, to: lastDate }),
+    appointments: () =>
+      navigation.navigate('Bookings', { branchId, from: firstDate, to: lastDate, filter: 'unfinished' }),
     payments: () => navigation.navigate('UnpaidVisits', { branchId }),
     cash: () => navigation.navigate('CashClose', { branchId, date }),
     payslips: () => navigation.navigate('Payroll', period),

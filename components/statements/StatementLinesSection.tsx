@@ -61,7 +61,6 @@ export function StatementLinesSection({
   const navigation = useNavigation();
   const canOpen = useAccess().hasAccess(ACCESS.manager, period.branchId);
   const { courseBalanceVnd } = figures;
-  const openCourses = (): void => navigation.navigate('BranchCourses', period);
 
   return (
     <>
@@ -96,13 +95,13 @@ export function StatementLinesSection({
           label={t('statements.coursesOwed')}
           amountVnd={figures.coursesOwedVnd}
           canOpen={canOpen}
-          onOpen={openCourses}
+          onOpen={() => navigation.navigate('BranchCourses', period)}
         />
         <StatementLineRow
           label={t(courseBalanceVnd < 0 ? 'statements.coursePayable' : 'statements.courseReceivable')}
           amountVnd={Math.abs(courseBalanceVnd)}
           canOpen={canOpen}
-          onOpen={openCourses}
+          onOpen={() => navigation.navigate('InterBranchVisits', period)}
         />
       </RowGroup>
       <Text variant="small">{t('statements.coursesHint')}</Text>

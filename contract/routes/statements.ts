@@ -12,7 +12,7 @@ import {
   pageInputSchema,
   reasonSchema,
 } from '../schemas';
-import { AUTOMATIC_CATEGORIES, FINANCE_KINDS, MANUAL_CATEGORIES } from './finance';
+import { FINANCE_CATEGORIES, FINANCE_KINDS } from './finance';
 import { franchiseTermsRoutes } from './franchise-terms';
 import { branchMonthSchema } from './payroll';
 
@@ -20,7 +20,7 @@ const statementFiguresSchema = z.object({
   lines: z.array(
     z.object({
       kind: z.enum(FINANCE_KINDS),
-      category: z.enum([...AUTOMATIC_CATEGORIES, ...MANUAL_CATEGORIES]),
+      category: z.enum(FINANCE_CATEGORIES),
       amountVnd: z.int(),
     }),
   ),
@@ -86,6 +86,17 @@ const branchRoyaltySchema = z.object({
 });
 export type BranchRoyalty = z.output<typeof branchRoyaltySchema>;
 
+const interBranchVisitSchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  serviceName: z.string(),
+  /** True when this branch served another branch's course; false when its own course was served elsewhere. */
+  isReceivable: z.boolean(),
+  otherBranchName: z.string(),
+  amountVnd: z.int(),
+});
+export type InterBranchVisit = z.output<typeof interBranchVisitSchema>;
+
 export const SHARE_PERIODS = ['month', 'quarter'] as const;
 export type SharePeriod = (typeof SHARE_PERIODS)[number];
 
@@ -143,6 +154,14 @@ export const statementsRoutes = {
     access: ACCESS.owner,
     input: idInputSchema,
     output: statementSchema,
+  },
+  listInterBranchVisits: {
+    method: 'GET',
+    path: '/inter-branch-visits',
+    summary: "List the course visits behind a branch's balance with other branches in a month",
+    access: ACCESS.manager,
+    input: pageInputSchema.extend(branchMonthSchema.shape),
+    output: createPageSchema(interBranchVisitSchema),
   },
   reopenMonth: {
     method: 'POST',

@@ -31,10 +31,14 @@ export function calculateStatement(
 ): StatementTotals {
   const incomeVnd = sumBy(ledgerLines, (line) => (line.kind === 'income' ? line.amountVnd : 0));
   const royaltyVnd = applyPercent(Math.max(incomeVnd, 0), royaltyPct);
-  const royaltyLine: StatementLine = { kind: 'expense', category: 'royalty', amountVnd: royaltyVnd };
-  const lines = [...ledgerLines, royaltyLine];
+  const payrollVnd = sumBy(ledgerLines, (line) => (line.category === 'payroll' ? line.amountVnd : 0));
+  // Every statement ends with payroll and royalty, also when they are zero.
+  const lines: StatementLine[] = [
+    ...ledgerLines.filter((line) => line.category !== 'payroll'),
+    { kind: 'expense', category: 'payroll', amountVnd: payrollVnd },
+    { kind: 'expense', category: 'royalty', amountVnd: royaltyVnd },
+  ];
   const expenseVnd = sumBy(lines, (line) => (line.kind === 'expense' ? line.amountVnd : 0));
-  const payrollVnd = sumBy(lines, (line) => (line.category === 'payroll' ? line.amountVnd : 0));
   return {
     lines,
     incomeVnd,

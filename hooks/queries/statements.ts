@@ -6,6 +6,7 @@ export const useMonthClose = createQueryHook('getMonthClose', {
 });
 export const useStatement = createQueryHook('getStatement', { topics: ['statements'] });
 export const useStatements = createPagedHook('listStatements', { topics: ['statements'] });
+export const useInterBranchVisits = createPagedHook('listInterBranchVisits', { topics: ['courses'] });
 export const useRoyalties = createFullListHook('listRoyalties', { topics: ['statements', 'catalog'] });
 export const useMyShares = createFullListHook('listMyShares', { topics: ['statements'] });
 export const useFranchiseTerms = createQueryHook('getFranchiseTerms', { topics: ['statements', 'roles'] });

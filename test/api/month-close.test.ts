@@ -103,18 +103,41 @@ describe('closing', () => {
     const { id } = await closeMarch();
     expect(await listInbox(spa.investor)).toMatchObject([{ kind: 'statement', refId: id }]);
   });
+});
 
-  test('a course visit served elsewhere is owed by the selling branch to the serving one', async () => {
-    const otherSpa = await createStaffedBranch(server);
-    const courseId = await createCourse(spa);
-    await otherSpa.completeVisit(spa.customer, { courseId, serviceId: spa.service.id });
-    expect(await closeMarch()).toMatchObject({ coursesOwedVnd: 666_667, courseBalanceVnd: -333_333 });
-    expect(
-      await otherSpa.partner.call('closeMonth', { ...period, branchId: otherSpa.branchId }),
-    ).toMatchObject({
-      coursesOwedVnd: 0,
-      courseBalanceVnd: 333_333,
+describe('a course visit served by another branch', () => {
+  let servingSpa, servingPeriod;
+  beforeEach(async () => {
+    servingSpa = await createStaffedBranch(server, { name: 'Senlam Hoàn Kiếm' });
+    servingPeriod = { ...period, branchId: servingSpa.branchId };
+    await servingSpa.completeVisit(spa.customer, {
+      courseId: await createCourse(spa),
+      serviceId: spa.service.id,
     });
+    await advanceToApril();
+  });
+
+  test('is owed by the selling branch, which also owes the unused visits', async () => {
+    expect(await spa.partner.call('closeMonth', period)).toMatchObject({
+      courseBalanceVnd: -333_333,
+      coursesOwedVnd: 666_667,
+    });
+  });
+
+  test('is owed to the serving branch', async () => {
+    expect((await servingSpa.partner.call('closeMonth', servingPeriod)).courseBalanceVnd).toBe(333_333);
+  });
+
+  test('is listed as payable at the selling branch', async () => {
+    expect((await spa.partner.call('listInterBranchVisits', period)).items).toMatchObject([
+      { isReceivable: false, otherBranchName: 'Senlam Hoàn Kiếm', amountVnd: 333_333 },
+    ]);
+  });
+
+  test('is listed as receivable at the serving branch', async () => {
+    expect((await servingSpa.partner.call('listInterBranchVisits', servingPeriod)).items).toMatchObject([
+      { isReceivable: true, otherBranchName: 'Senlam Bến Thành', amountVnd: 333_333 },
+    ]);
   });
 });
 

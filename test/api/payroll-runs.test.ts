@@ -7,7 +7,9 @@ import {
   listPostings,
   reduceCharge,
 } from '@/test/support/payroll';
+import { createStockedShop } from '@/test/support/shop';
 import { setUpServer } from '@/test/support/suite-server';
+import { payBill } from '@/test/support/till';
 
 // March 2027 has 27 working days. The therapist earns 8,000,000 ₫ and 10% of each 450,000 ₫ visit.
 const MARCH = '2027-03';
@@ -153,6 +155,16 @@ describe('commission', () => {
     const { id } = await runAndPublish();
     expect((await spa.therapist.call('listPayslipCommissions', { id })).items).toMatchObject([
       { sourceId: visit.id, baseVnd: 450_000, percent: 10, amountVnd: 45_000 },
+    ]);
+  });
+
+  test('includes counter sales', async () => {
+    await spa.partner.call('updateEmployee', { id: spa.receptionist.id, productCommissionPct: 5 });
+    const { product } = await createStockedShop(spa);
+    await payBill(spa, { lines: [{ productId: product.id, qty: 2 }], cashVnd: 400_000 });
+    const { id } = await runPayroll(MARCH, spa.receptionist);
+    expect((await spa.partner.call('getPayslip', { id })).commissionTotals).toMatchObject([
+      { serviceId: null, sourceCount: 1, amountVnd: 20_000 },
     ]);
   });
 

@@ -1,5 +1,11 @@
 import { ApiError } from '@/contract/api-error';
-import type { BranchRoyalty, ShareTotal, Statement, statementsRoutes } from '@/contract/routes/statements';
+import type {
+  BranchRoyalty,
+  InterBranchVisit,
+  ShareTotal,
+  Statement,
+  statementsRoutes,
+} from '@/contract/routes/statements';
 import { formatDate } from '@/contract/rules/time';
 import { queryPage, toSinglePage } from '@/server/db/pagination';
 import { empty, sql, toAssignments } from '@/server/db/sql';
@@ -8,7 +14,13 @@ import { recordAudit } from '../audit/audit-log';
 import { getMonthChecklist } from './checklist';
 import { calculateMonthFigures } from './figures';
 import { closeMonth, reopenMonth } from './month-close';
-import { getStatement, lockStatement, selectBranchRoyalties, selectStatements } from './queries';
+import {
+  getStatement,
+  lockStatement,
+  selectBranchRoyalties,
+  selectInterBranchVisits,
+  selectStatements,
+} from './queries';
 import { franchiseTermsHandlers } from './terms-handlers';
 
 const LAST_MONTH_OFFSETS = { month: 0, quarter: 2 };
@@ -47,6 +59,13 @@ export const statementsHandlers: Handlers<typeof statementsRoutes> = {
         ${input.to ? sql`and s.month <= ${input.to}` : empty}`;
     return queryPage<Statement>(db, query, { ...input, sortBy: 'month', order: 'desc' });
   },
+
+  listInterBranchVisits: ({ db, scope, input }) =>
+    queryPage<InterBranchVisit>(db, selectInterBranchVisits(scope, input), {
+      ...input,
+      sortBy: 'date',
+      order: 'desc',
+    }),
 
   listRoyalties: ({ db, scope, input }) =>
     queryPage<BranchRoyalty>(db, selectBranchRoyalties(scope, input.month), {

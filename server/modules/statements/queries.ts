@@ -1,4 +1,6 @@
+import type { BranchMonth } from '@/contract/routes/payroll';
 import type { Statement } from '@/contract/routes/statements';
+import { getMonthBounds } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
 import { type Sql, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
@@ -41,4 +43,20 @@ export function selectBranchRoyalties(scope: Scope, month: string): Sql {
     where ${scope.matchBranch(sql`b.id`)}
       and (b.active or earlier.due_vnd > 0
         or exists (select 1 from finance_totals where branch_id = b.id and month = ${month}))`;
+}
+
+/** Names no customer, since a branch sees only its own visits. */
+export function selectInterBranchVisits(scope: Scope, { branchId, month }: BranchMonth): Sql {
+  scope.requireBranch(branchId);
+  const { firstDate, lastDate } = getMonthBounds(month);
+  return sql`
+    select entry.id, entry.date, s.name as service_name, entry.serving_branch_id = ${branchId} as is_receivable,
+      other.name as other_branch_name, -entry.amount_vnd as amount_vnd
+    from course_entries entry
+    join courses c on c.id = entry.course_id
+    join services s on s.id = c.service_id
+    join branches other on other.id in (entry.branch_id, entry.serving_branch_id) and other.id <> ${branchId}
+    where entry.serving_branch_id <> entry.branch_id
+      and (entry.serving_branch_id = ${branchId} or entry.branch_id = ${branchId})
+      and entry.date between ${firstDate} and ${lastDate}`;
 }

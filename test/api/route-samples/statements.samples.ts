@@ -29,6 +29,7 @@ export default {
   },
   getMonthClose: { caller: 'partner', outsiders: 'refused', buildInput: buildPeriod },
   closeMonth: { caller: 'partner', outsiders: 'refused', buildInput: buildPeriod },
+  listInterBranchVisits: { caller: 'partner', outsiders: 'refused', buildInput: buildPeriod },
   listRoyalties: { caller: 'partner', outsiders: 'own_data', buildInput: () => ({ month }) },
   listStatements: { caller: 'investor', outsiders: 'refused', buildInput: closeMonth },
   getStatement: { caller: 'investor', outsiders: 'refused', buildInput: closeMonth },

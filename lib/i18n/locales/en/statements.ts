@@ -14,6 +14,12 @@ export default {
   courseReceivable: 'Owed by other branches',
   coursesHint:
     'These two lines are not part of the profit. The branch that sold a course owes the branch that served its visits.',
+  interBranch: {
+    title: 'Between branches',
+    receivable: 'Owed by {{branchName}}',
+    payable: 'Owed to {{branchName}}',
+    empty: 'No course visits between branches in this month',
+  },
 
   open: 'Open',
   closed: 'Closed',

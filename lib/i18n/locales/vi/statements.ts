@@ -16,6 +16,12 @@ export default {
   courseReceivable: 'Phải thu chi nhánh khác',
   coursesHint:
     'Hai dòng này không tính vào lợi nhuận. Chi nhánh bán liệu trình trả lại tiền buổi cho chi nhánh đã phục vụ.',
+  interBranch: {
+    title: 'Công nợ chi nhánh',
+    receivable: 'Phải thu {{branchName}}',
+    payable: 'Phải trả {{branchName}}',
+    empty: 'Tháng này không có buổi liệu trình nào giữa các chi nhánh',
+  },
 
   open: 'Chưa chốt',
   closed: 'Đã chốt',
