@@ -24,7 +24,7 @@ export function BookingsScreen({
   const { t } = useTranslation();
   const today = useToday();
   const isWide = useIsWide();
-  const { branchFilter } = useSelectedBranch();
+  const { branches, branchFilter } = useSelectedBranch();
   const { branchId = branchFilter, from = today, to = from, filter = 'all' } = params;
   const isRange = from !== to;
 
@@ -59,7 +59,13 @@ export function BookingsScreen({
         layout="cards"
         columnCount={isWide ? 2 : 1}
         header={header}
-        renderItem={(appointment) => <StaffAppointmentCard appointment={appointment} showsDate={isRange} />}
+        renderItem={(appointment) => (
+          <StaffAppointmentCard
+            appointment={appointment}
+            showsDate={isRange}
+            showsBranch={!branchId && branches.length > 1}
+          />
+        )}
         empty={{
           icon: CalendarDays,
           title: t('dashboard.bookings.empty'),

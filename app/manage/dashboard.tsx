@@ -49,7 +49,7 @@ export function DashboardScreen(): ReactElement {
       <QueryView query={query}>{(figures) => <KpiSection figures={figures} branchId={branchId} />}</QueryView>
       {!isWide && <ShortcutGrid screens={DAILY_SCREENS} badgeCounts={badgeCounts} />}
       <Columns>
-        <UpNextSection branchId={branchId} />
+        <UpNextSection />
         <>
           <Section title={t('dashboard.branchTools')}>
             <ShortcutGrid

@@ -9,13 +9,15 @@ import { QueryView } from '@/components/ui/query-view';
 import { Section } from '@/components/ui/section';
 import { useUnfinishedAppointments } from '@/hooks/queries/dashboard';
 import { useToday } from '@/hooks/useNow';
+import { useSelectedBranch } from '@/hooks/useSelectedBranch';
 
 const ROW_COUNT = 5;
 
-export function UpNextSection({ branchId }: { branchId: string | undefined }): ReactElement {
+export function UpNextSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const { branches, branchFilter: branchId } = useSelectedBranch();
   const query = useUnfinishedAppointments({ branchId, from: today, to: today, limit: ROW_COUNT });
   return (
     <Section
@@ -26,7 +28,11 @@ export function UpNextSection({ branchId }: { branchId: string | undefined }): R
         {(appointments) => (
           <RowGroup>
             {appointments.map((appointment) => (
-              <StaffAppointmentRow key={appointment.id} appointment={appointment} />
+              <StaffAppointmentRow
+                key={appointment.id}
+                appointment={appointment}
+                showsBranch={!branchId && branches.length > 1}
+              />
             ))}
             {appointments.length === 0 && (
               <EmptyState

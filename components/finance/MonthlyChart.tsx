@@ -10,7 +10,7 @@ import { formatCompactVnd } from '@/lib/format-compact-vnd';
 export const KIND_COLORS: Record<FinanceKind, string> = { income: COLORS.feature, expense: COLORS.muted };
 
 const HEIGHT = 190;
-const UNSELECTED_OPACITY = 0.55;
+const UNSELECTED_OPACITY = 0.7;
 /** Without it, a chart of zeros would have an axis in fractions of a đồng. */
 const EMPTY_DOMAIN_VND: [number, number] = [0, 1_000_000];
 

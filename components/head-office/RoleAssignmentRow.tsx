@@ -16,14 +16,14 @@ export function RoleAssignmentRow({ assignment }: { assignment: RoleAssignment }
   const removeRole = useRemoveRole();
   const { id, name, phone, role, job, branchName } = assignment;
   const roleName = job ? t(`common.jobs.${job}`) : t(`common.roles.${role}`);
-  const scopeName = branchName ?? t('headOffice.allBranches');
+  const summary = joinDetails(roleName, branchName ?? t('headOffice.allBranches'));
 
   return (
     <>
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={`${joinDetails(roleName, formatPhone(phone))}\n${scopeName}`}
+        subtitle={`${formatPhone(phone)}\n${summary}`}
         trailing={
           <IconButton
             icon={UserMinus}
@@ -41,7 +41,7 @@ export function RoleAssignmentRow({ assignment }: { assignment: RoleAssignment }
               ? t('headOffice.roles.removeEmployeeDescription', { name })
               : t('headOffice.roles.removeDescription', {
                   name,
-                  assignment: joinDetails(roleName, scopeName),
+                  assignment: summary,
                 })
           }
           confirmLabel={t('headOffice.roles.remove')}

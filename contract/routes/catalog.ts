@@ -61,7 +61,7 @@ const serviceSchema = serviceFieldsSchema.extend(itemOutputFields);
 export type Service = z.output<typeof serviceSchema>;
 
 const productFieldsSchema = itemFieldsSchema.extend({ category: nameSchema });
-export const productSchema = productFieldsSchema.extend(itemOutputFields);
+const productSchema = productFieldsSchema.extend(itemOutputFields);
 export type Product = z.output<typeof productSchema>;
 
 /** Only an admin receives inactive services and products; staff also receive their own inactive branches. */

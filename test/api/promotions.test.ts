@@ -106,6 +106,26 @@ describe('the announcement', () => {
     expect(await countAnnouncements(spa.customer, promotion)).toBe(1);
   });
 
+  test('reaches each of more customers than one batch holds, once', async () => {
+    const { pool } = server.database;
+    await pool.query(
+      `with customer as (
+        insert into users (phone, name, search_name, member_code, created_at)
+        select '+8493' || (1000000 + n), 'Khách', 'khach', 'BULK' || n, now() from generate_series(1, 2500) n
+        returning id),
+      link as (insert into branch_customers select id, $1, 'khach', now() from customer)
+      insert into notification_settings (user_id, marketing_opted_in_at) select id, now() from customer`,
+      [spa.branchId],
+    );
+    const { id } = await createPromotion({ branchId: spa.branchId });
+    await server.runSweeps();
+    const { rows } = await pool.query(
+      'select count(*)::int as sent, count(distinct user_id)::int as readers from notifications where ref_id = $1',
+      [id],
+    );
+    expect(rows).toEqual([{ sent: 2500, readers: 2500 }]);
+  });
+
   test('is not repeated after an edit', async () => {
     const promotion = await createPromotion();
     await server.runSweeps();
