@@ -58,7 +58,7 @@ async function grantInvestorRole(page) {
   await pressButton(page, /^Chi nhánh:/);
   await chooseOption(page, /Senlam Huế/);
   await submitForm(page, { 'Số điện thoại': INVESTOR_PHONE, 'Họ và tên': 'Hoàng Gia Huy' });
-  await expect(findText(page, 'Nhà đầu tư · 090 000 0003')).toBeVisible();
+  await expect(findText(page, 'Nhà đầu tư · Senlam Huế')).toBeVisible();
   await pressButton(page, 'Quay lại');
 }
 
