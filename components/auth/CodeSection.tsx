@@ -9,6 +9,7 @@ import { CODE_LENGTH } from '@/contract/rules/sign-in';
 import { useVerifyCode } from '@/hooks/queries/auth';
 import { hasErrorCode } from '@/lib/api/errors';
 import { formatPhone } from '@/lib/format';
+import { getLanguage } from '@/lib/i18n';
 import { CodeInput } from './CodeInput';
 import { ResendCodeButton } from './ResendCodeButton';
 
@@ -31,7 +32,7 @@ export function CodeSection({
 
   function submitCode(fullCode: string): void {
     verifyCode.mutate(
-      { phone, code: fullCode },
+      { phone, code: fullCode, language: getLanguage() },
       {
         onSuccess: onVerified,
         onError(error) {

@@ -53,6 +53,14 @@ describe('verifying a code', () => {
     expect((await verifyCode(phone, code)).status).toBe(401);
   });
 
+  test("takes the device's language at the first sign-in of someone whom staff added", async () => {
+    const { phone, code } = await requestCode();
+    const admin = await server.createUser({ isAdmin: true });
+    await admin.call('createRoleAssignment', { phone, name: 'Lý Quốc Bảo', role: 'admin' });
+    const { user } = await server.anonymous.call('verifyCode', { phone, code, language: 'en' });
+    expect(user.language).toBe('en');
+  });
+
   test('refuses a code after 5 minutes', async () => {
     const { phone, code } = await requestCode();
     await server.advanceMinutes(5);

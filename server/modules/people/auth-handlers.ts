@@ -8,7 +8,7 @@ import { consumeRateLimit } from '@/server/http/rate-limits';
 import { listUserRoles } from './roles';
 import { createSession, deleteSession } from './sessions';
 import { consumeCode, issueCode } from './sign-in-codes';
-import { findOrCreateUser, findUserByPhone } from './users';
+import { findOrCreateUser, findUserByPhone, getUser } from './users';
 
 const CODE_MESSAGES: Record<Language, (code: string) => string> = {
   vi: (code) => `${code} là mã đăng nhập Senlam, có hiệu lực ${CODE_VALIDITY_MINUTES} phút. Không chia sẻ.`,
@@ -43,8 +43,10 @@ export const authHandlers: Handlers<typeof authRoutes> = {
         const refusal = await consumeCode(tx, input, services.settings.AUTH_SECRET);
         if (refusal) return refusal;
         // `name_required` rolls the transaction back, which leaves the code valid.
-        const user = await findOrCreateUser(tx, input);
-        return { token: await createSession(tx, user.id), user, roles: await listUserRoles(tx, user) };
+        const { id } = await findOrCreateUser(tx, input);
+        const token = await createSession(tx, id, input.language);
+        const user = await getUser(tx, id);
+        return { token, user, roles: await listUserRoles(tx, user) };
       });
       if (result instanceof ApiError) throw result;
       return result;

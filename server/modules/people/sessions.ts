@@ -18,10 +18,16 @@ function getIdleCutoff(now: Date): Date {
 }
 
 /** Returns the bearer token, which is stored only as a hash. */
-export async function createSession(tx: Transaction, userId: string): Promise<string> {
+export async function createSession(
+  tx: Transaction,
+  userId: string,
+  deviceLanguage?: Language,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
+  // Someone whom staff added has chosen no language yet, so their first sign-in takes the device's.
   await tx.execute(
-    sql`update users set first_signed_in_at = ${tx.now} where id = ${userId} and first_signed_in_at is null`,
+    sql`update users set first_signed_in_at = ${tx.now}, language = coalesce(${deviceLanguage}, language)
+      where id = ${userId} and first_signed_in_at is null`,
   );
   await tx.execute(sql`
     insert into sessions (token_hash, user_id, last_used_at) values (${hashToken(token)}, ${userId}, ${tx.now})`);
