@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
+import { CustomerOfflinePreload } from '@/components/shell/OfflinePreload';
 import { RoleTabs, type TabDefinition } from '@/components/shell/RoleTabs';
 import { ProfileScreen } from '../account/profile';
 import { BookScreen } from './book';
@@ -20,5 +21,10 @@ const TABS: TabDefinition[] = [
 ];
 
 export function CustomerTabs(): ReactElement {
-  return <RoleTabs tabs={TABS} />;
+  return (
+    <>
+      <RoleTabs tabs={TABS} />
+      <CustomerOfflinePreload />
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
+import { EmployeeOfflinePreload } from '@/components/shell/OfflinePreload';
 import { RoleTabs, type TabDefinition } from '@/components/shell/RoleTabs';
 import { ProfileScreen } from '../account/profile';
 import { LeaveScreen } from './leave';
@@ -20,5 +21,10 @@ const TABS: TabDefinition[] = [
 ];
 
 export function EmployeeTabs(): ReactElement {
-  return <RoleTabs tabs={TABS} />;
+  return (
+    <>
+      <RoleTabs tabs={TABS} />
+      <EmployeeOfflinePreload />
+    </>
+  );
 }

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { SESSION_IDLE_DAYS } from '@/contract/rules/sign-in';
 import { addMinutes, DAY_MINUTES } from '@/contract/rules/time';
+import type { Language } from '@/contract/schemas';
 import type { Database, Db, Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import type { Caller } from '@/server/http/scope';
