@@ -39,9 +39,36 @@ create table employees (
   service_commission_pct numeric(5, 2) not null,
   product_commission_pct numeric(5, 2) not null,
   hire_date date not null,
-  end_date date
+  end_date date,
+  -- Up to this date, a new salary or branch corrects the terms entered at hiring instead of following them.
+  correctable_until date
 );
 create index on employees (branch_id);
+
+-- The salary and branch that an employees row held up to end_date, before a raise, a transfer or a rehire.
+create table past_employment_terms (
+  employee_id uuid not null references employees,
+  branch_id uuid not null references branches,
+  base_salary_vnd bigint not null,
+  hire_date date not null,
+  end_date date not null,
+  primary key (employee_id, end_date)
+);
+create index on past_employment_terms (branch_id);
+
+-- Past and current terms as periods that never overlap. Both dates are included; end_date is null while one lasts.
+create view employment_periods as
+  select * from (
+    select employee_id, branch_id, base_salary_vnd, hire_date, end_date,
+      greatest(hire_date, (
+        select max(end_date) + 1 from past_employment_terms
+        where employee_id = past.employee_id and end_date < past.end_date)) as start_date
+    from past_employment_terms past
+    union all
+    select user_id, branch_id, base_salary_vnd, hire_date, end_date,
+      greatest(hire_date, (select max(end_date) + 1 from past_employment_terms where employee_id = e.user_id))
+    from employees e) period
+  where end_date is null or start_date <= end_date;
 
 -- search_name repeats users.search_name so that a branch searches one index without a join.
 create table branch_customers (

@@ -30,3 +30,6 @@ create table payslip_commissions (
   payslip_id uuid not null references payslips on delete cascade
 );
 create index on payslip_commissions (payslip_id);
+
+create index finance_entries_payroll on finance_entries (branch_id, date) include (source_id, amount_vnd)
+  where category = 'payroll';

@@ -19,7 +19,8 @@ const AUDITED_FIELDS = [
 ] as const;
 
 export const SELECT_EMPLOYEES = sql`
-  select e.user_id as id, e.*, u.name, u.phone, u.avatar_url,
+  select e.user_id as id, e.user_id, e.branch_id, e.job, e.title, e.base_salary_vnd, e.annual_leave_days,
+    e.service_commission_pct, e.product_commission_pct, e.hire_date, e.end_date, u.name, u.phone, u.avatar_url,
     (select name from branches where id = e.branch_id) as branch_name
   from employees e join users u on u.id = e.user_id`;
 
