@@ -15,7 +15,7 @@ import {
 } from '../schemas';
 import { appointmentSchema } from './appointments';
 import { branchFieldsSchema, branchSchema } from './catalog';
-import { employeeSchema, employmentSchema, newEmployeeSchema } from './employees';
+import { employeeSchema, employmentChangeSchema, newEmployeeSchema } from './employees';
 import { leaveRequestSchema } from './leave';
 import { roleAssignmentSchema } from './roles';
 import { ABSENCE_REASONS, absenceSchema, closureSchema, rotaFieldsSchema, rotaSchema } from './rota';
@@ -94,7 +94,7 @@ export const absencesRoutes = {
     path: '/employees/:id',
     summary: 'Edit an employment. A transfer needs access to both branches',
     access: ACCESS.manager,
-    input: employmentSchema.partial().extend({ id: idSchema }),
+    input: employmentChangeSchema.partial().extend({ id: idSchema }),
     output: employeeSchema,
   },
   endEmployment: {

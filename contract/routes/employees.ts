@@ -31,6 +31,12 @@ export const employmentSchema = z.object({
 });
 export type Employment = z.output<typeof employmentSchema>;
 
+export const employmentChangeSchema = employmentSchema.extend({
+  /** The first day that payroll counts at a new `baseSalaryVnd` or `branchId`; not in the future. */
+  effectiveDate: dateSchema.optional(),
+});
+export type EmploymentChange = Partial<z.output<typeof employmentChangeSchema>>;
+
 export const newEmployeeSchema = employmentSchema.extend({
   phone: phoneSchema,
   name: nameSchema,
@@ -49,6 +55,8 @@ export const employeeSchema = employmentSchema.extend({
   branchName: z.string(),
   /** The last day of an employment that has ended. */
   endDate: dateSchema.nullable(),
+  /** Up to this date, a new salary or branch corrects the terms entered at hiring by default. */
+  correctableUntil: dateSchema.nullable(),
 });
 export type Employee = z.output<typeof employeeSchema>;
 

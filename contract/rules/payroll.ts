@@ -19,11 +19,17 @@ export function sumPayslipLines(
   return { baseVnd, commissionVnd, allowanceVnd, deductionVnd, netVnd };
 }
 
+/** Days at one salary. Both dates are included; `endDate` is null while the period lasts. */
+interface SalaryPeriod {
+  baseSalaryVnd: number;
+  startDate: string;
+  endDate: string | null;
+}
+
 /** One employee's facts for one month. */
 export interface PayBasis {
-  baseSalaryVnd: number;
-  hireDate: string;
-  endDate: string | null;
+  /** The periods that have a day in the month, earliest first. */
+  salaryPeriods: SalaryPeriod[];
   commissionVnd: number;
   /** Approved unpaid leave; `days` is 1 or 0.5. */
   unpaidLeave: { date: string; days: number }[];
@@ -37,22 +43,38 @@ export interface CalculatedLine {
   workingDays?: number;
 }
 
-/** The lines that a payroll run writes. A day's pay is the base salary divided by the month's `workingDates`. */
+function findSalaryOnDate(periods: readonly SalaryPeriod[], date: string): number | undefined {
+  const period = periods.find(({ startDate, endDate }) => startDate <= date && (!endDate || date <= endDate));
+  return period?.baseSalaryVnd;
+}
+
+function prorateSalary(
+  salaryVnd: number,
+  days: number,
+  workingDays: number,
+): Pick<CalculatedLine, 'amountVnd' | 'days' | 'workingDays'> {
+  const amountVnd = days === workingDays ? salaryVnd : Math.round((salaryVnd * days) / workingDays);
+  return { amountVnd, days, workingDays };
+}
+
+/** The lines that a payroll run writes. A day's pay is that day's salary divided by the month's `workingDates`. */
 export function calculatePayslipLines(basis: PayBasis, workingDates: readonly string[]): CalculatedLine[] {
-  const { baseSalaryVnd, hireDate, endDate, commissionVnd } = basis;
+  const { salaryPeriods, commissionVnd, unpaidLeave } = basis;
   const workingDays = workingDates.length;
-  const employedDates = workingDates.filter((date) => date >= hireDate && (!endDate || date <= endDate));
-  const unpaidDays = sumBy(basis.unpaidLeave, ({ date, days }) => (employedDates.includes(date) ? days : 0));
+  const lines: CalculatedLine[] = [];
+  const deductions: CalculatedLine[] = [];
 
-  function prorateSalary(days: number): Pick<CalculatedLine, 'amountVnd' | 'days' | 'workingDays'> {
-    const amountVnd = days === workingDays ? baseSalaryVnd : Math.round((baseSalaryVnd * days) / workingDays);
-    return { amountVnd, days, workingDays };
+  for (const salaryVnd of new Set(salaryPeriods.map((period) => period.baseSalaryVnd))) {
+    const dates = workingDates.filter((date) => findSalaryOnDate(salaryPeriods, date) === salaryVnd);
+    const unpaidDays = sumBy(unpaidLeave, ({ date, days }) => (dates.includes(date) ? days : 0));
+    lines.push({ kind: 'base', source: 'salary', ...prorateSalary(salaryVnd, dates.length, workingDays) });
+    if (unpaidDays === 0) continue;
+    deductions.push({
+      kind: 'deduction',
+      source: 'unpaid_leave',
+      ...prorateSalary(salaryVnd, unpaidDays, workingDays),
+    });
   }
-
-  const lines: CalculatedLine[] = [
-    { kind: 'base', source: 'salary', ...prorateSalary(employedDates.length) },
-  ];
   if (commissionVnd !== 0) lines.push({ kind: 'commission', source: 'commission', amountVnd: commissionVnd });
-  if (unpaidDays > 0) lines.push({ kind: 'deduction', source: 'unpaid_leave', ...prorateSalary(unpaidDays) });
-  return lines;
+  return [...lines, ...deductions];
 }

@@ -5,16 +5,11 @@ import { calculatePayslipLines, sumPayslipLines } from '@/contract/rules/payroll
 // March 2027 has 27 working days, so a salary of 8,100,000 ₫ is 300,000 ₫ a day.
 const WORKING_DATES = listWorkingDates('2027-03-01', '2027-03-31', []);
 
-function calculateTotals(fields = {}) {
-  const basis = {
-    baseSalaryVnd: 8_100_000,
-    hireDate: '2025-01-06',
-    endDate: null,
-    commissionVnd: 0,
-    unpaidLeave: [],
-    ...fields,
-  };
-  return sumPayslipLines(calculatePayslipLines(basis, WORKING_DATES));
+function calculateTotals({ unpaidLeave = [], ...period } = {}) {
+  const salaryPeriods = [{ baseSalaryVnd: 8_100_000, startDate: '2025-01-06', endDate: null, ...period }];
+  return sumPayslipLines(
+    calculatePayslipLines({ salaryPeriods, commissionVnd: 0, unpaidLeave }, WORKING_DATES),
+  );
 }
 
 test('a full month pays the whole salary', () => {
@@ -22,7 +17,7 @@ test('a full month pays the whole salary', () => {
 });
 
 test('a joiner is paid from the hire date, included', () => {
-  expect(calculateTotals({ hireDate: '2027-03-22' }).baseVnd).toBe(2_700_000);
+  expect(calculateTotals({ startDate: '2027-03-22' }).baseVnd).toBe(2_700_000);
 });
 
 test('a leaver is paid to the last day, included', () => {
@@ -31,7 +26,7 @@ test('a leaver is paid to the last day, included', () => {
 
 test('pro rata pay is rounded once, not per day', () => {
   // 8,000,000 × 15 / 27 = 4,444,444.4; 15 rounded days would give 4,444,440.
-  expect(calculateTotals({ baseSalaryVnd: 8_000_000, hireDate: '2027-03-15' }).baseVnd).toBe(4_444_444);
+  expect(calculateTotals({ baseSalaryVnd: 8_000_000, startDate: '2027-03-15' }).baseVnd).toBe(4_444_444);
 });
 
 test("half a day of unpaid leave costs half a day's pay", () => {

@@ -6,7 +6,7 @@ import { PAYSLIP_LINE_KINDS, sumPayslipLines } from '@/contract/rules/payroll';
 import type { Transaction } from '@/server/db/database';
 import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
-import { getEmployee } from '../people/employees';
+import { selectPayingBranchId } from '../people/employment-terms';
 import { getVisiblePayslip, lockPayroll, lockPayslip } from './queries';
 
 type NewDraft = Pick<Payslip, 'employeeId' | 'branchId' | 'month' | 'isCalculated' | 'lines'>;
@@ -58,7 +58,11 @@ export async function createManualPayslip(
   input: ParsedInput<'createPayslip'>,
 ): Promise<Payslip> {
   const { employeeId, month } = input;
-  const { branchId, name } = await getEmployee(tx, scope, employeeId);
+  const { branchId, name } = await tx.queryRow<{ branchId: string; name: string }>(sql`
+    select branch_id, name from (
+      select coalesce(${selectPayingBranchId(sql`e.user_id`, month)}, e.branch_id) as branch_id, u.name
+      from employees e join users u on u.id = e.user_id where e.user_id = ${employeeId}) employee
+    where ${scope.matchBranch(sql`branch_id`)}`);
   const totalLines = PAYSLIP_LINE_KINDS.map((kind) => ({
     kind,
     label: null,

@@ -1,12 +1,14 @@
-import { ApiError } from '@/contract/api-error';
+import { ApiError, createFieldError } from '@/contract/api-error';
 import type { ParsedInput } from '@/contract/routes';
-import type { Employee, Employment } from '@/contract/routes/employees';
+import type { Employee, EmploymentChange } from '@/contract/routes/employees';
 import type { RoleAssignment } from '@/contract/routes/roles';
+import { getCorrectionDeadline, getDefaultEffectiveDate } from '@/contract/rules/employment';
 import { toLocalDate } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
 import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { recordAudit } from '../audit/audit-log';
+import { archiveEndedEmployment, updatePastTerms } from './employment-terms';
 import { grantRole, removeRole, SELECT_ROLE_ASSIGNMENTS } from './roles';
 import { findOrCreateUser, lockUser } from './users';
 
@@ -20,7 +22,8 @@ const AUDITED_FIELDS = [
 
 export const SELECT_EMPLOYEES = sql`
   select e.user_id as id, e.user_id, e.branch_id, e.job, e.title, e.base_salary_vnd, e.annual_leave_days,
-    e.service_commission_pct, e.product_commission_pct, e.hire_date, e.end_date, u.name, u.phone, u.avatar_url,
+    e.service_commission_pct, e.product_commission_pct, e.hire_date, e.end_date, e.correctable_until,
+    u.name, u.phone, u.avatar_url,
     (select name from branches where id = e.branch_id) as branch_name
   from employees e join users u on u.id = e.user_id`;
 
@@ -51,12 +54,14 @@ export async function hireEmployee(
   scope: Scope,
   input: ParsedInput<'createEmployee'>,
 ): Promise<Employee> {
-  const { phone, name, ...employment } = input;
+  const { phone, name, ...fields } = input;
+  const employment = { ...fields, correctableUntil: getCorrectionDeadline(tx.now) };
   const { branchId } = employment;
   scope.requireBranch(branchId);
 
   const { id: userId } = await findOrCreateUser(tx, { phone, name });
   await grantRole(tx, { userId, role: 'employee', branchId }, scope.userId);
+  await archiveEndedEmployment(tx, userId);
   const writtenCount = await tx.execute(sql`
     insert into employees ${toInsertValues({ userId, ...employment })}
     on conflict (user_id) do update set ${toAssignments(employment)}, end_date = null
@@ -79,11 +84,14 @@ export async function updateEmployment(
   tx: Transaction,
   scope: Scope,
   previous: Employee,
-  changes: Partial<Employment>,
+  { effectiveDate, ...changes }: EmploymentChange,
 ): Promise<Employee> {
   const { userId } = previous;
   const { branchId = previous.branchId } = changes;
   const byUserId = scope.userId;
+
+  if (effectiveDate && effectiveDate > toLocalDate(tx.now))
+    throw createFieldError('effectiveDate', 'in_future');
 
   if (branchId !== previous.branchId) {
     scope.requireBranch(branchId);
@@ -91,6 +99,8 @@ export async function updateEmployment(
     await grantRole(tx, { userId, role: 'employee', branchId }, byUserId);
     markEmployeeStale(tx, userId, previous.branchId);
   }
+  const defaultEffectiveDate = getDefaultEffectiveDate({ ...previous, ...changes }, tx.now);
+  await updatePastTerms(tx, previous, changes, effectiveDate ?? defaultEffectiveDate);
   await tx.execute(
     sql`update employees set ${toAssignments({ ...changes, branchId })} where user_id = ${userId}`,
   );

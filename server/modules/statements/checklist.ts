@@ -4,6 +4,7 @@ import { getMonthBounds } from '@/contract/rules/time';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import { matchStartDates } from '../booking/queries';
+import { selectPayrollEmployeeIds } from '../people/employment-terms';
 
 /** Counts what is still open in a branch's month. Applies no scope. */
 export function getMonthChecklist(db: Db, { branchId, month }: BranchMonth): Promise<MonthChecklist> {
@@ -12,9 +13,8 @@ export function getMonthChecklist(db: Db, { branchId, month }: BranchMonth): Pro
   const draftCount = sql`(
     select count(*) from payslips where branch_id = ${branchId} and month = ${month} and status = 'draft')`;
   const missingPayslipCount = sql`(
-    select count(*) from employees e
-    where e.branch_id = ${branchId} and e.hire_date <= ${lastDate} and (e.end_date is null or e.end_date >= ${firstDate})
-      and not exists (select 1 from payslips where employee_id = e.user_id and month = ${month}))`;
+    select count(*) from (${selectPayrollEmployeeIds({ branchId, month })}) member
+    where not exists (select 1 from payslips where employee_id = member.employee_id and month = ${month}))`;
 
   return db.queryRow(sql`
     select
