@@ -27,7 +27,8 @@ const statementFiguresSchema = z.object({
   incomeVnd: z.int(),
   /** Includes `payrollVnd` and `royaltyVnd`, as the finance summary does. */
   expenseVnd: z.int(),
-  payrollVnd: z.int(),
+  /** Null for an investor when it is one person's pay; `lines` then has all expenses but the royalty under `other`. */
+  payrollVnd: z.int().nullable(),
   royaltyPct: z.number(),
   royaltyVnd: z.int(),
   profitVnd: z.int(),

@@ -11,6 +11,7 @@ import {
   type WorkbookRecord,
   writeWorkbook,
 } from '@/server/spreadsheets/write-workbook';
+import { matchIndividualPay } from '../finance/individual-pay';
 import { getUser } from '../people/users';
 import { selectPointsBalance } from '../points/queries';
 import { IS_STOCK_LISTED } from '../stock/queries';
@@ -49,11 +50,14 @@ export const exportHandlers: Handlers<typeof exportsRoutes> = {
 
   exportStatements({ db, scope, input }) {
     const query = sql`
-      select month, branch.name as branch_name, income_vnd, payroll_vnd, royalty_pct, royalty_vnd, profit_vnd,
-        expense_vnd - payroll_vnd - royalty_vnd as other_expense_vnd,
+      select month, branch.name as branch_name, income_vnd, visible.payroll_vnd, royalty_pct, royalty_vnd, profit_vnd,
+        expense_vnd - coalesce(visible.payroll_vnd, 0) - royalty_vnd as other_expense_vnd,
         royalty_received_vnd, courses_owed_vnd, course_balance_vnd, share.amount_vnd as share_vnd
       from statements statement
       join branches branch on branch.id = statement.branch_id
+      left join lateral (
+        select statement.payroll_vnd
+        where not ${matchIndividualPay(scope, sql`statement.branch_id`, sql`statement.month`)}) visible on true
       left join statement_shares share on share.statement_id = statement.id and share.investor_id = ${scope.userId}
       where statement.status = 'closed' and ${scope.matchBranch(sql`statement.branch_id`, input.branchId)}
         and ${matchOptional(sql`month`, input.month)}

@@ -8,6 +8,7 @@ import type {
 import { toSinglePage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
+import { matchIndividualPay, selectReportedCategory } from './individual-pay';
 import { matchReportBranch } from './report-scope';
 import { getTopSellers } from './top-sellers';
 
@@ -40,12 +41,15 @@ export const reportHandlers: Handlers<typeof financeReportRoutes> = {
   async listCategoryTotals({ db, scope, input }) {
     const isManagedBranch = scope.narrowTo(ACCESS.manager).matchBranch(sql`branch_id`);
     const categories = await db.queryRows<CategoryTotal>(sql`
-      select kind, category, sum(amount_vnd) as amount_vnd,
+      with branch as materialized (
+        select b.id as branch_id, ${matchIndividualPay(scope, sql`b.id`, sql`${input.month}::text`)} as is_individual_pay
+        from branches b where ${matchReportBranch(scope, sql`b.id`, input)})
+      select kind, ${selectReportedCategory(sql`is_individual_pay`)} as category, sum(amount_vnd) as amount_vnd,
         case when bool_and(${isManagedBranch}) then sum(entry_count) end as entry_count
-      from finance_totals
-      where month = ${input.month} and ${matchReportBranch(scope, sql`branch_id`, input)}
-      group by kind, category
-      order by kind desc, sum(amount_vnd) desc, category`);
+      from branch join finance_totals using (branch_id)
+      where month = ${input.month}
+      group by 1, 2
+      order by kind desc, amount_vnd desc, category`);
     return toSinglePage(categories);
   },
 

@@ -5,17 +5,30 @@ import type { Db, Transaction } from '@/server/db/database';
 import { type Sql, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { lockMonth } from '../finance/closed-months';
+import { matchIndividualPay, selectReportedCategory } from '../finance/individual-pay';
+
+/** The lines of the statement `s` with its payroll merged into the other expenses. */
+const MERGED_LINES = sql`(
+  select jsonb_agg(jsonb_build_object('kind', kind, 'category', category, 'amountVnd', amount_vnd) order by line_index)
+  from (
+    select kind, ${selectReportedCategory(sql`true`)} as category, sum("amountVnd") as amount_vnd,
+      min(ordinality) as line_index
+    from rows from (jsonb_to_recordset(s.lines) as (kind text, category text, "amountVnd" bigint)) with ordinality
+    group by 1, 2) line)`;
 
 /** Selects from the alias `s`, within the caller's branches or the one named. Ends in a WHERE clause. */
 export function selectStatements(scope: Scope, branchId?: string): Sql {
   return sql`
-    select s.id, s.branch_id, b.name as branch_name, s.month, s.status, s.lines, s.income_vnd, s.expense_vnd,
-      s.payroll_vnd, s.royalty_pct, s.royalty_vnd, s.profit_vnd, s.courses_owed_vnd, s.course_balance_vnd,
+    select s.id, s.branch_id, b.name as branch_name, s.month, s.status, s.income_vnd, s.expense_vnd,
+      case when is_individual_pay then ${MERGED_LINES} else s.lines end as lines,
+      case when not is_individual_pay then s.payroll_vnd end as payroll_vnd,
+      s.royalty_pct, s.royalty_vnd, s.profit_vnd, s.courses_owed_vnd, s.course_balance_vnd,
       s.royalty_received_vnd, s.royalty_received_at, s.closed_at,
       (select json_build_object('percent', percent, 'amountVnd', amount_vnd)
         from statement_shares where statement_id = s.id and investor_id = ${scope.userId}) as my_share
     from statements s
     join branches b on b.id = s.branch_id
+    cross join lateral (select ${matchIndividualPay(scope, sql`s.branch_id`, sql`s.month`)} as is_individual_pay) payroll
     where ${scope.matchBranch(sql`s.branch_id`, branchId)}`;
 }
 
