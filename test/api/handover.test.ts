@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { lockBranchCalendar } from '@/server/modules/booking/calendar';
 import { createStaffedBranch, type StaffedBranch } from '@/test/support/branch';
+import { countStatements } from '@/test/support/count-statements';
 import { createApprovedLeave, requestLeave } from '@/test/support/leave';
 import { setUpServer } from '@/test/support/suite-server';
 import { TOMORROW } from '@/test/support/test-server';
@@ -198,4 +200,32 @@ describe('giving time back', () => {
       needsHandover: false,
     });
   });
+});
+
+describe('the cost of a handover', () => {
+  test('does not grow with the appointments that stay as they are', async () => {
+    await bookAnyTherapist();
+    const statementCount = await countStatements(() => updateBranch({ closeTime: '20:00' }));
+    await bookAnyTherapist({ date: '2027-03-03' });
+    await bookAnyTherapist({ date: '2027-03-04' });
+    expect(await countStatements(() => updateBranch({ closeTime: '19:00' }))).toBe(statementCount);
+  });
+
+  test.each([
+    ['renaming a branch', () => updateBranch({ name: 'Senlam Quận 1', openTime: '09:00' })],
+    ['a raise', () => updateTherapist({ baseSalaryVnd: 9_000_000, job: 'therapist' })],
+  ])("is not paid by %s, which needs no lock on the branch's calendar", async (_, applyChange) => {
+    await server.database.runTransaction(async (tx) => {
+      await lockBranchCalendar(tx, spa.branchId);
+      await expect(applyChange()).resolves.toBeDefined();
+    });
+  });
+});
+
+test('a new therapist takes only one of two flagged appointments at the same time', async () => {
+  await bookAnyTherapist();
+  await bookAnyTherapist({ serviceId: (await spa.createService()).id });
+  for (const therapist of spa.therapists) await markOffSick(therapist);
+  await spa.hireEmployee();
+  expect(await listHandoverIds()).toHaveLength(1);
 });

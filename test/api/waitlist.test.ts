@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { formatDateTime, listDates, toInstant } from '@/contract/rules/time';
+import { offerFreedSlots } from '@/server/modules/waitlist/sweeps';
 import { createStaffedBranch } from '@/test/support/branch';
+import { countStatements } from '@/test/support/count-statements';
 import { fillDay } from '@/test/support/full-day';
 import { setUpServer } from '@/test/support/suite-server';
 import { TODAY, TOMORROW } from '@/test/support/test-server';
@@ -15,7 +17,13 @@ beforeEach(async () => {
   fullDay = { branchId: spa.branchId, serviceId: spa.service.id, date: TOMORROW };
 });
 
-const joinWaitlist = (fields = {}) => spa.customer.call('joinWaitlist', { ...fullDay, ...fields });
+/** Also sweeps, so that the check queued by joining cannot stand in for a later one. */
+async function joinWaitlist(fields = {}) {
+  const entry = await spa.customer.call('joinWaitlist', { ...fullDay, ...fields });
+  await offerFreedSlots(server.database);
+  return entry;
+}
+
 const listEntries = async () => (await spa.customer.call('listMyWaitlist')).items;
 const cancelAppointment = ({ id }) =>
   spa.receptionist.call('setAppointmentStatus', { id, status: 'cancelled' });
@@ -124,11 +132,32 @@ describe('a freed slot', () => {
     expect(await sweepAndListOffers()).toHaveLength(2);
   });
 
+  test('is announced when an appointment moves to another day', async () => {
+    await joinWaitlist();
+    const startAt = toInstant('2027-03-03', '09:00').toISOString();
+    await spa.receptionist.call('rescheduleAppointment', { id: allDayAppointments[0].id, startAt });
+    expect(await sweepAndListOffers()).toHaveLength(1);
+  });
+
+  test('is announced when a therapist is hired', async () => {
+    await joinWaitlist();
+    await spa.hireEmployee();
+    expect(await sweepAndListOffers()).toHaveLength(1);
+  });
+
   test('is not announced to someone who left', async () => {
     await spa.customer.call('leaveWaitlist', { id: (await joinWaitlist()).id });
     await cancelAppointment(allDayAppointments[0]);
     expect(await sweepAndListOffers()).toEqual([]);
   });
+});
+
+test('an entry whose day did not change adds no statement to the sweep', async () => {
+  const runSweep = () => offerFreedSlots(server.database);
+  await runSweep();
+  const idleStatementCount = await countStatements(runSweep);
+  await joinWaitlist();
+  expect(await countStatements(runSweep)).toBe(idleStatementCount);
 });
 
 describe('an entry ends', () => {

@@ -18,6 +18,8 @@ import { canManageRole, removeRole, SELECT_ROLE_ASSIGNMENTS } from '../people/ro
 import { lockUser } from '../people/users';
 import { withdrawUntakenLeave } from './leave-status';
 
+const WORKING_TIME_FIELDS = ['branchId', 'job', 'hireDate'] as const;
+
 export async function createEmployee(
   tx: Transaction,
   scope: Scope,
@@ -40,6 +42,7 @@ export async function updateEmployee(
   const previous = await lockEmployee(tx, scope, id);
   if (previous.endDate) throw new ApiError('employment_ended');
   const employee = await updateEmployment(tx, scope, previous, changes);
+  if (WORKING_TIME_FIELDS.every((field) => employee[field] === previous[field])) return employee;
 
   // Sorted, so that two transfers in opposite directions lock the calendars in the same order.
   for (const branchId of [...new Set([previous.branchId, employee.branchId])].sort()) {

@@ -1,4 +1,5 @@
 import type { absencesRoutes, Handover } from '@/contract/routes/absences';
+import type { Branch } from '@/contract/routes/catalog';
 import { queryPage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
@@ -14,6 +15,8 @@ import { createEmployee, deleteRoleAssignment, endEmployment, updateEmployee } f
 import { getLeaveImpact } from './leave-impact';
 import { setLeaveRequestStatus } from './leave-status';
 
+const WORKING_TIME_FIELDS = ['openTime', 'closeTime', 'active'] as const;
+
 export const absencesHandlers: Handlers<typeof absencesRoutes> = {
   listHandovers({ db, scope, input }) {
     const query = sql`
@@ -24,7 +27,11 @@ export const absencesHandlers: Handlers<typeof absencesRoutes> = {
   },
 
   async updateBranch({ tx, scope, input }) {
+    const previous = await tx.queryRow<Branch>(
+      sql`select * from branches where id = ${input.id} for no key update`,
+    );
     const branch = await updateBranch(tx, input);
+    if (WORKING_TIME_FIELDS.every((field) => branch[field] === previous[field])) return branch;
     await handOverAppointments(tx, { branchId: branch.id, byUserId: scope.userId });
     return branch;
   },

@@ -5,8 +5,8 @@ import { getLeaveRange } from '@/contract/rules/leave';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
-import { findServingTherapistId } from '../booking/handover';
 import { matchStartDates, SELECT_APPOINTMENTS } from '../booking/queries';
+import { loadSubstituteFinder } from '../booking/substitute-finder';
 import { getVisibleLeaveRequest, matchActiveLeave } from '../leave/queries';
 import { ABSENCE_DATE_COLUMNS } from '../rota/absences';
 
@@ -36,9 +36,10 @@ async function listAffectedAppointments(db: Db, request: LeaveRequest): Promise<
       and a.start_at < ${endAt} and a.end_at > ${startAt} and a.end_at > ${db.now}
     order by a.start_at`);
 
+  const substituteFinder = await loadSubstituteFinder(db, appointments);
   const affectedAppointments: LeaveImpact['appointments'] = [];
   for (const appointment of appointments) {
-    const substituteId = await findServingTherapistId(db, appointment, request.employeeId);
+    const substituteId = substituteFinder.findTherapistId(appointment, request.employeeId);
     affectedAppointments.push({ ...appointment, hasSubstitute: substituteId !== undefined });
   }
   return affectedAppointments;

@@ -2,16 +2,17 @@ import { ACCESS } from '@/contract/access';
 import type { HandoverCounts } from '@/contract/routes/absences';
 import type { Appointment } from '@/contract/routes/appointments';
 import type { DatePeriod } from '@/contract/rules/leave';
-import { findFreeTherapistIds } from '@/contract/rules/slots';
 import { formatDateTime, toLocalDate } from '@/contract/rules/time';
-import type { Db, Transaction } from '@/server/db/database';
+import type { Transaction } from '@/server/db/database';
 import { matchOptional, sql } from '@/server/db/sql';
 import { sendNotification } from '../notifications/send-notification';
 import { listBranchUserIds } from '../people/roles';
-import { isBookable, loadCalendar, lockBranchCalendar } from './calendar';
+import { lockBranchCalendar } from './calendar';
 import { recordAppointmentEvent } from './events';
 import { describeAppointment } from './messages';
 import { getAppointment, matchStartDates, SELECT_APPOINTMENTS } from './queries';
+import { loadSubstituteFinder } from './substitute-finder';
+import { queueWaitlistChecks } from './waitlist-checks';
 
 interface WorkingTimeChange {
   branchId: string;
@@ -20,33 +21,6 @@ interface WorkingTimeChange {
   /** Omitted when the change has no end. */
   period?: DatePeriod;
   byUserId: string;
-}
-
-/**
- * Who can serve `appointment`: its own therapist, or else a free colleague if the customer chose nobody.
- * `absentTherapistId` previews an absence that is not stored yet.
- */
-export async function findServingTherapistId(
-  db: Db,
-  appointment: Appointment,
-  absentTherapistId?: string,
-): Promise<string | undefined> {
-  const { branchId, serviceId, therapistId, startAt } = appointment;
-  const date = toLocalDate(startAt);
-  const calendar = await loadCalendar(db, {
-    branchId,
-    serviceId,
-    firstDate: date,
-    lastDate: date,
-    moving: appointment,
-  });
-  if (!isBookable(calendar)) return undefined;
-
-  const freeIds = findFreeTherapistIds(calendar, startAt, calendar.durationMin).filter(
-    (id) => id !== absentTherapistId,
-  );
-  if (freeIds.includes(therapistId)) return therapistId;
-  return appointment.anyTherapist ? freeIds[0] : undefined;
 }
 
 async function assignTherapist(
@@ -125,14 +99,17 @@ export async function handOverAppointments(
   change: WorkingTimeChange,
 ): Promise<HandoverCounts> {
   await lockBranchCalendar(tx, change.branchId);
+  const appointments = await lockAffectedAppointments(tx, change);
+  const substituteFinder = await loadSubstituteFinder(tx, appointments);
   const flaggedAppointments: Appointment[] = [];
   let reassignedCount = 0;
 
-  for (const appointment of await lockAffectedAppointments(tx, change)) {
-    const therapistId = await findServingTherapistId(tx, appointment);
+  for (const appointment of appointments) {
+    const therapistId = substituteFinder.findTherapistId(appointment);
     const needsHandover = therapistId === undefined;
     if (therapistId && therapistId !== appointment.therapistId) {
       await assignTherapist(tx, appointment, therapistId, change.byUserId);
+      substituteFinder.recordReassignment(appointment, therapistId);
       reassignedCount += 1;
     } else if (needsHandover !== appointment.needsHandover) {
       await setNeedsHandover(tx, appointment, needsHandover);
@@ -140,6 +117,7 @@ export async function handOverAppointments(
     }
   }
   await notifyDesk(tx, flaggedAppointments);
+  await queueWaitlistChecks(tx, change.branchId);
   tx.markStale(['slots', 'rota'], { branchId: change.branchId });
   return { reassignedCount, flaggedCount: flaggedAppointments.length };
 }

@@ -5,6 +5,7 @@ import { toSinglePage } from '@/server/db/pagination';
 import { sql, toInsertValues } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
 import { loadSlotConstraints } from '../booking/slot-finder';
+import { queueWaitlistChecks } from '../booking/waitlist-checks';
 import { getCourseForService } from '../courses/visits';
 import { lockActiveUser } from '../people/users';
 import { getDayState, listNextStartTimes, listOtherBranches } from './alternatives';
@@ -46,6 +47,8 @@ export const waitlistHandlers: Handlers<typeof waitlistRoutes> = {
     const { id } = await tx.queryRow<{ id: string }>(
       sql`insert into waitlist_entries ${toInsertValues({ ...input, customerId, createdAt: tx.now })} returning id`,
     );
+    // A cancellation that commits during this transaction does not see the new entry.
+    await queueWaitlistChecks(tx, branchId, date);
     tx.markStale(['waitlist'], { userIds: [customerId] });
     return tx.queryRow(sql`${SELECT_WAITLIST} where w.id = ${id}`);
   },

@@ -1,8 +1,8 @@
 import type { ServerModule } from '@/server/module';
 import { waitlistHandlers } from './handlers';
-import { deleteEndedEntries, offerFreedSlots } from './sweeps';
+import { deletePastEntries, offerFreedSlots } from './sweeps';
 
 export const waitlistModule = {
   handlers: waitlistHandlers,
-  sweeps: [deleteEndedEntries, offerFreedSlots],
+  sweeps: [deletePastEntries, offerFreedSlots],
 } satisfies ServerModule;

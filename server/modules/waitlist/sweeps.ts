@@ -1,14 +1,16 @@
 import type { WaitlistEntry } from '@/contract/routes/waitlist';
+import { getEarliestStart } from '@/contract/rules/booking-window';
 import { isInQuietHours } from '@/contract/rules/quiet-hours';
-import type { Database, Transaction } from '@/server/db/database';
+import { toLocalDate } from '@/contract/rules/time';
+import type { Database, Db, Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import { describeAppointment } from '../booking/messages';
 import { sendNotification } from '../notifications/send-notification';
 import { findFreeStartAt, matchEnded, SELECT_WAITLIST } from './entries';
 
-export async function deleteEndedEntries(database: Database): Promise<void> {
+export async function deletePastEntries(database: Database): Promise<void> {
   await database.runTransaction((tx) =>
-    tx.execute(sql`delete from waitlist_entries w where ${matchEnded(tx.now)}`),
+    tx.execute(sql`delete from waitlist_entries where date < ${toLocalDate(tx.now)}`),
   );
 }
 
@@ -23,23 +25,40 @@ async function offerSlot(tx: Transaction, entry: WaitlistEntry, startAt: string)
   tx.markStale(['waitlist'], { userIds });
 }
 
-async function withdrawOffer(tx: Transaction, entry: WaitlistEntry): Promise<void> {
-  await tx.execute(sql`update waitlist_entries set offered_start_at = null where id = ${entry.id}`);
+/** Moves an offer to another slot, or withdraws it with null, without a notification. */
+async function updateOffer(tx: Transaction, entry: WaitlistEntry, startAt: string | null): Promise<void> {
+  await tx.execute(sql`
+    update waitlist_entries set offered_start_at = ${startAt}
+    where id = ${entry.id} and offered_start_at = ${entry.offeredStartAt}`);
   tx.markStale(['waitlist'], { userIds: [entry.customerId] });
 }
 
-/**
- * Tells everyone waiting for a day that has a free slot, and again only if the day fills up in between. It reads
- * the calendar, so any cause counts: a cancellation, a move, a new therapist, withdrawn leave.
- */
+/** The entries for the days of `checkIds`, and those whose offered slot is now too near to book. */
+function listDueEntries(db: Db, checkIds: number[]): Promise<WaitlistEntry[]> {
+  return db.queryRows(sql`
+    ${SELECT_WAITLIST}
+    where not ${matchEnded(db.now)} and w.id = any(array(
+      select entry.id from waitlist_checks queued join waitlist_entries entry using (branch_id, date)
+      where queued.id = any(${checkIds})
+      union
+      select id from waitlist_entries where offered_start_at < ${getEarliestStart(db.now, 'customer')}))
+    order by w.id`);
+}
+
+/** Tells everyone waiting for a day that has a free slot, and again only if the day fills up in between. */
 export async function offerFreedSlots(database: Database): Promise<void> {
   const db = database.getReader();
   if (isInQuietHours(db.now)) return;
-  const entries = await db.queryRows<WaitlistEntry>(sql`${SELECT_WAITLIST} order by w.id`);
-  for (const entry of entries) {
+  const checks = await db.queryRows<{ id: number }>(sql`select id from waitlist_checks`);
+  const checkIds = checks.map(({ id }) => id);
+
+  for (const entry of await listDueEntries(db, checkIds)) {
     const startAt = await findFreeStartAt(db, entry);
-    if (startAt && !entry.offeredStartAt)
-      await database.runTransaction((tx) => offerSlot(tx, entry, startAt));
-    if (!startAt && entry.offeredStartAt) await database.runTransaction((tx) => withdrawOffer(tx, entry));
+    if (startAt === entry.offeredStartAt) continue;
+    await database.runTransaction((tx) =>
+      startAt && !entry.offeredStartAt ? offerSlot(tx, entry, startAt) : updateOffer(tx, entry, startAt),
+    );
   }
+  // Deleted last and by id, so that a failed sweep is repeated and a check queued meanwhile is kept.
+  await db.execute(sql`delete from waitlist_checks where id = any(${checkIds})`);
 }
