@@ -1,60 +1,46 @@
-import { routes } from '@/contract/routes';
-import { addDays, toLocalDate } from '@/contract/rules/time';
-import { phoneSchema } from '@/contract/schemas';
-import type { Transaction } from '@/server/db/database';
-import { authorizeCaller } from '@/server/http/scope';
-import { createLogger } from '@/server/logger';
-import { createBranch } from '@/server/modules/catalog/branches';
-import { createItem } from '@/server/modules/catalog/items';
-import { hireEmployee } from '@/server/modules/people/employees';
-import { grantRole } from '@/server/modules/people/roles';
-import { findOrCreateUser } from '@/server/modules/people/users';
-import { openDatabase, readSystemClock } from '@/server/open-database';
-import { databaseSettingsSchema, parseSettings } from '@/server/settings';
-import { SAMPLE_BRANCHES, SAMPLE_SERVICES } from './catalog';
-import { getSamplePerson, TEST_LOGINS } from './people';
+import { shiftMonth, toInstant, toLocalMonth } from '@/contract/rules/time';
+import { sweeps } from '@/server/modules';
+import { scheduleAnnouncements } from './activity/announcements';
+import { scheduleCourseActivity } from './activity/courses';
+import { scheduleDeskActivity } from './activity/desk';
+import { scheduleFinanceActivity } from './activity/finance';
+import { scheduleShopActivity } from './activity/shop';
+import { scheduleTestCustomerActivity } from './activity/test-customer';
+import { scheduleTimeOffActivity } from './activity/time-off';
+import { closePastTills, markOldNotificationsRead, muteSampleSms } from './bulk/finish-history';
+import { insertHistory } from './bulk/insert-history';
+import { createChain } from './chain';
+import { startSampleApi } from './sample-api';
+import { Timeline } from './timeline';
 
-const STAFF_PER_BRANCH = 5;
+const HISTORY_MONTH_COUNT = 12;
 
-async function createPerson(
-  tx: Transaction,
-  { phone, name }: { phone: string; name: string },
-): Promise<string> {
-  return (await findOrCreateUser(tx, { phone: phoneSchema.parse(phone), name })).id;
-}
+/**
+ * Fills an empty database with a chain and its year up to `now`. Ordinary visits are inserted in bulk;
+ * everything else is replayed through the API in time order.
+ */
+export async function loadSampleChain(databaseUrl: string, now = new Date()): Promise<void> {
+  const openingDate = `${shiftMonth(toLocalMonth(now), -HISTORY_MONTH_COUNT)}-01`;
+  const api = await startSampleApi(databaseUrl, toInstant(openingDate));
+  try {
+    const chain = await createChain(api, now, openingDate);
+    await muteSampleSms(chain);
+    await insertHistory(chain);
 
-async function createChain(tx: Transaction): Promise<void> {
-  const adminId = await createPerson(tx, TEST_LOGINS.admin);
-  const adminRole = await grantRole(tx, { userId: adminId, role: 'admin', branchId: null }, null);
-  const scope = authorizeCaller({ userId: adminId, sessionId: '', grants: [adminRole] }, ['admin']);
-  await createPerson(tx, TEST_LOGINS.customer);
-  for (const service of SAMPLE_SERVICES)
-    await createItem(tx, 'service', routes.createService.input.parse(service), adminId);
+    const timeline = new Timeline(chain);
+    scheduleAnnouncements(timeline, chain);
+    scheduleTestCustomerActivity(timeline, chain);
+    scheduleCourseActivity(timeline, chain);
+    scheduleShopActivity(timeline, chain);
+    scheduleDeskActivity(timeline, chain);
+    scheduleTimeOffActivity(timeline, chain);
+    scheduleFinanceActivity(timeline, chain);
+    await timeline.runSteps();
 
-  for (const [branchIndex, branch] of SAMPLE_BRANCHES.entries()) {
-    const { id: branchId } = await createBranch(tx, branch);
-    for (const role of ['partner', 'investor'] as const) {
-      await grantRole(tx, { userId: await createPerson(tx, TEST_LOGINS[role]), role, branchId }, adminId);
-    }
-    const logins = branchIndex === 0 ? [TEST_LOGINS.receptionist, TEST_LOGINS.therapist] : [];
-    for (let index = 0; index < STAFF_PER_BRANCH; index += 1) {
-      const employee = routes.createEmployee.input.parse({
-        ...(logins[index] ?? getSamplePerson(branchIndex * STAFF_PER_BRANCH + index)),
-        ...(index === 0
-          ? { job: 'receptionist', title: 'Lễ tân' }
-          : { job: 'therapist', title: 'Kỹ thuật viên' }),
-        branchId,
-        baseSalaryVnd: 8_000_000,
-        serviceCommissionPct: 10,
-        hireDate: addDays(toLocalDate(tx.now), -500),
-      });
-      await hireEmployee(tx, scope, employee);
-    }
+    await closePastTills(chain);
+    for (const runSweep of sweeps) await runSweep(api.database);
+    await markOldNotificationsRead(chain);
+  } finally {
+    await api.stop();
   }
-}
-
-export async function loadSampleChain(databaseUrl: string): Promise<void> {
-  const settings = parseSettings(databaseSettingsSchema, { DATABASE_URL: databaseUrl });
-  const connection = await openDatabase(settings, readSystemClock, createLogger('warn'));
-  await connection.database.runTransaction(createChain).finally(connection.close);
 }

@@ -1,3 +1,8 @@
+export interface Person {
+  phone: string;
+  name: string;
+}
+
 /** One person per role. The staff work at the first branch. */
 export const TEST_LOGINS = {
   customer: { phone: '090 000 0001', name: 'Nguyễn Thu Hà' },
@@ -7,6 +12,11 @@ export const TEST_LOGINS = {
   investor: { phone: '090 000 0005', name: 'Hoàng Gia Huy' },
   admin: { phone: '090 000 0006', name: 'Lý Quốc Bảo' },
 };
+
+export const SAMPLE_ADDRESSES = [
+  '215 Nguyễn Đình Chiểu, Bàn Cờ, TP. Hồ Chí Minh',
+  'Tầng 8, 72 Lê Thánh Tôn, Sài Gòn, TP. Hồ Chí Minh',
+];
 
 const FAMILY_NAMES = [
   'Nguyễn',
@@ -43,10 +53,22 @@ const GIVEN_NAMES = [
   'Đức Minh',
   'Ngọc Diệp',
   'Hoài Thương',
+  'Lan Hương',
+  'Bích Phượng',
+  'Diệu Linh',
+  'Thanh Trúc',
+  'Cẩm Tú',
+  'Anh Khoa',
+  'Ngọc Ánh',
+  'Thu Trang',
+  'Hà My',
+  'Nhã Phương',
+  'Kiều Loan',
+  'Xuân Nghi',
 ];
 
 /** A made-up person, the same for each `index`. */
-export function getSamplePerson(index: number): { phone: string; name: string } {
+export function getSamplePerson(index: number): Person {
   return {
     phone: `0900${String(100_000 + index * 37)}`,
     name: `${FAMILY_NAMES[index % FAMILY_NAMES.length]} ${GIVEN_NAMES[index % GIVEN_NAMES.length]}`,
