@@ -1,5 +1,5 @@
 import '@/global.css';
-import { Toasts } from '@backpackapp-io/react-native-toast';
+import { ToastPosition, Toasts } from '@backpackapp-io/react-native-toast';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
@@ -18,10 +18,13 @@ import { SignedInLayout } from './_layout';
 import { AuthLayout } from './auth/_layout';
 
 const TOAST_STYLE = {
-  pressable: { backgroundColor: COLORS.success, borderRadius: 12 },
+  pressable: { backgroundColor: COLORS.success, borderRadius: 12, pointerEvents: 'none' },
   text: { color: COLORS.main, fontFamily: FONTS.semibold },
   indicator: { display: 'none' },
 } as const;
+
+// Clears the tab bar, or a screen's pinned button.
+const TOAST_INSETS = { bottom: 104 };
 
 function SessionGate(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
@@ -52,7 +55,11 @@ export function createApp(adapters: AppAdapters): ComponentType {
               <SessionGate />
             </CrashBoundary>
           </AdaptersContext>
-          <Toasts defaultStyle={TOAST_STYLE} />
+          <Toasts
+            defaultPosition={ToastPosition.BOTTOM}
+            extraInsets={TOAST_INSETS}
+            defaultStyle={TOAST_STYLE}
+          />
           <StatusBar style="light" />
         </SafeAreaProvider>
       </GestureHandlerRootView>

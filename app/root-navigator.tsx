@@ -5,16 +5,18 @@ import { PortalHost } from '@rn-primitives/portal';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxSync } from '@/components/inbox/InboxSync';
+import { PushedScreenLayout } from '@/components/shell/PushedScreenLayout';
+import type { TabDefinition } from '@/components/shell/RoleTabs';
 import { COLORS } from '@/constants/theme';
 import { type Grant, isAdmitted, type Role } from '@/contract/access';
 import { HOME_SCREENS, listHomeRoles } from '@/lib/navigation';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { stackScreens } from './_screens';
-import { CustomerTabs } from './customer/_layout';
-import { EmployeeTabs } from './employee/_layout';
+import { CUSTOMER_TABS, CustomerTabs } from './customer/_layout';
+import { EMPLOYEE_TABS, EmployeeTabs } from './employee/_layout';
 import { InvestorScreen } from './investor/summary';
 import { createLinking } from './linking';
-import { ManageTabs } from './manage/_layout';
+import { MANAGE_TABS, ManageTabs } from './manage/_layout';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,12 +31,12 @@ const THEME: Theme = {
   },
 };
 
-const HOME_COMPONENTS: Record<Role, ComponentType> = {
-  customer: CustomerTabs,
-  employee: EmployeeTabs,
-  partner: ManageTabs,
-  admin: ManageTabs,
-  investor: InvestorScreen,
+const HOMES: Record<Role, { component: ComponentType; tabs: readonly TabDefinition[] }> = {
+  customer: { component: CustomerTabs, tabs: CUSTOMER_TABS },
+  employee: { component: EmployeeTabs, tabs: EMPLOYEE_TABS },
+  partner: { component: ManageTabs, tabs: MANAGE_TABS },
+  admin: { component: ManageTabs, tabs: MANAGE_TABS },
+  investor: { component: InvestorScreen, tabs: [] },
 };
 
 // The link that launched the app is followed once: not again after a sign-out or a crash.
@@ -69,13 +71,21 @@ export function RootNavigator({ grants }: { grants: Grant[] }): ReactElement {
             <Stack.Screen
               key={role}
               name={HOME_SCREENS[role]}
-              component={HOME_COMPONENTS[role]}
+              component={HOMES[role].component}
               listeners={{ focus: () => setActiveRole(role) }}
             />
           ))}
-          {screens.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
+          <Stack.Group
+            screenLayout={({ children }) => (
+              <PushedScreenLayout homeName={HOME_SCREENS[homeRole]} tabs={HOMES[homeRole].tabs}>
+                {children}
+              </PushedScreenLayout>
+            )}
+          >
+            {screens.map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Group>
         </Stack.Navigator>
         <InboxSync />
       </BottomSheetModalProvider>

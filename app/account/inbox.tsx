@@ -18,6 +18,7 @@ import {
   useNotifications,
   useUnreadCount,
 } from '@/hooks/queries/notifications';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useNow';
 import { describeError } from '@/lib/api/errors';
 import { HOME_SCREENS, type ScreenProps } from '@/lib/navigation';
@@ -27,6 +28,7 @@ const HOME_SCREEN_NAMES: readonly string[] = Object.values(HOME_SCREENS);
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const today = useToday();
   const unreadCount = useUnreadCount({}).data?.unreadCount ?? 0;
   const markRead = useMarkNotificationRead();
@@ -34,7 +36,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
   const [inaccessibleItem, setInaccessibleItem] = useState<Notification | null>(null);
 
   function openNotification(notification: Notification): void {
-    if (notification.readAt === null) markRead.mutate({ id: notification.id });
+    if (isOnline && notification.readAt === null) markRead.mutate({ id: notification.id });
     const target = findNotificationTarget(notification, navigation.getState().routeNames);
     if (!target) {
       setInaccessibleItem(notification);
@@ -49,7 +51,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
       <IconButton
         icon={CheckCheck}
         label={t('inbox.markAllRead')}
-        isDisabled={unreadCount === 0 || markAllRead.isPending}
+        isDisabled={!isOnline || unreadCount === 0 || markAllRead.isPending}
         onPress={() => markAllRead.mutate({})}
       />
       <IconButton

@@ -12,7 +12,7 @@ import { HomeScreen } from './home';
 import { PointsScreen } from './points';
 import { ShopScreen } from './shop';
 
-const TABS: TabDefinition[] = [
+export const CUSTOMER_TABS: TabDefinition[] = [
   { name: 'Home', icon: House, component: HomeScreen },
   { name: 'Book', icon: CalendarPlus, component: BookScreen },
   { name: 'Shop', icon: ShoppingBag, component: ShopScreen },
@@ -23,7 +23,7 @@ const TABS: TabDefinition[] = [
 export function CustomerTabs(): ReactElement {
   return (
     <>
-      <RoleTabs tabs={TABS} />
+      <RoleTabs tabs={CUSTOMER_TABS} />
       <CustomerOfflinePreload />
     </>
   );

@@ -12,7 +12,7 @@ import { NewsScreen } from './news';
 import { PayScreen } from './pay';
 import { ScheduleScreen } from './schedule';
 
-const TABS: TabDefinition[] = [
+export const EMPLOYEE_TABS: TabDefinition[] = [
   { name: 'News', icon: Newspaper, component: NewsScreen },
   { name: 'Schedule', icon: CalendarDays, component: ScheduleScreen },
   { name: 'Leave', icon: TreePalm, component: LeaveScreen },
@@ -23,7 +23,7 @@ const TABS: TabDefinition[] = [
 export function EmployeeTabs(): ReactElement {
   return (
     <>
-      <RoleTabs tabs={TABS} />
+      <RoleTabs tabs={EMPLOYEE_TABS} />
       <EmployeeOfflinePreload />
     </>
   );

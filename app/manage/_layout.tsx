@@ -11,7 +11,7 @@ import { FinanceScreen } from './finance';
 import { InventoryScreen } from './inventory';
 import { StaffScreen } from './staff';
 
-const TABS: TabDefinition[] = [
+export const MANAGE_TABS: TabDefinition[] = [
   { name: 'Dashboard', icon: LayoutDashboard, component: DashboardScreen },
   { name: 'Customers', icon: Users, component: CustomersScreen },
   { name: 'Staff', icon: IdCard, component: StaffScreen },
@@ -20,5 +20,5 @@ const TABS: TabDefinition[] = [
 ];
 
 export function ManageTabs(): ReactElement {
-  return <RoleTabs tabs={TABS} />;
+  return <RoleTabs tabs={MANAGE_TABS} />;
 }

@@ -7,6 +7,7 @@ import { OptionSheet } from '@/components/ui/select';
 import { type Language, LANGUAGES } from '@/contract/schemas';
 import { useUpdateProfile } from '@/hooks/queries/profile';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { describeError } from '@/lib/api/errors';
 
 // Each language names itself, so that its readers can find it from the other.
@@ -14,6 +15,7 @@ const LANGUAGE_NAMES: Record<Language, string> = { vi: 'Tiếng Việt', en: 'En
 
 export function LanguageRow({ language }: { language: Language }): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const sheet = useDisclosure();
   const updateProfile = useUpdateProfile();
   return (
@@ -21,8 +23,8 @@ export function LanguageRow({ language }: { language: Language }): ReactElement 
       <ListRow
         icon={Languages}
         title={t('account.language')}
-        subtitle={LANGUAGE_NAMES[language]}
-        onPress={sheet.open}
+        subtitle={isOnline ? LANGUAGE_NAMES[language] : t('common.offline.writeDisabled')}
+        onPress={isOnline ? sheet.open : undefined}
       />
       {updateProfile.error && <InlineError message={describeError(updateProfile.error)} />}
       {sheet.isOpen && (

@@ -14,6 +14,7 @@ import type { AvailabilityQuery } from '@/contract/routes/slots';
 import { toLocalDate, toLocalTime } from '@/contract/rules/time';
 import { useSlotDays, useSlots, useTherapists } from '@/hooks/queries/slots';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useErrorOfInput } from '@/hooks/useErrorOfInput';
 import { useWatchedBranch } from '@/hooks/useLiveUpdates';
 import { useToday } from '@/hooks/useNow';
 import { ConnectionError, describeError } from '@/lib/api/errors';
@@ -67,6 +68,7 @@ export function SlotSheet({
   const [therapistId, setTherapistId] = useState(availability.therapistId);
   const [chosenDate, setChosenDate] = useState(initialDate);
   const [chosenStartAt, setChosenStartAt] = useState(initialStartAt);
+  const error = useErrorOfInput(mutation.error, [branchId, therapistId, chosenDate, chosenStartAt]);
   useWatchedBranch(branchId);
 
   const query = { ...availability, branchId, therapistId };
@@ -103,7 +105,7 @@ export function SlotSheet({
   ];
   const footer = (
     <>
-      {mutation.error && <Notice message={describeError(mutation.error)} />}
+      {error && <Notice message={describeError(error)} />}
       <WriteButton
         label={
           startAt

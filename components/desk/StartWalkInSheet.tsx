@@ -11,6 +11,7 @@ import { addMinutes } from '@/contract/rules/time';
 import { useStartWalkIn } from '@/hooks/queries/desk';
 import { useTherapists } from '@/hooks/queries/slots';
 import { useCourseChoice } from '@/hooks/useCourseChoice';
+import { useErrorOfInput } from '@/hooks/useErrorOfInput';
 import { useNow } from '@/hooks/useNow';
 import { formatTimeRange } from '@/lib/format';
 import { showSuccess } from '@/lib/toast';
@@ -35,6 +36,7 @@ export function StartWalkInSheet({
   const courseChoice = useCourseChoice({ serviceId, customerId });
   const startWalkIn = useStartWalkIn();
   const [therapistId, setTherapistId] = useState<string | null>(null);
+  const error = useErrorOfInput(startWalkIn.error, [therapistId, courseChoice.courseId]);
 
   function startService(): void {
     courseChoice.pinCourse();
@@ -63,7 +65,11 @@ export function StartWalkInSheet({
         onChange={setTherapistId}
       />
       <CourseSwitchRow choice={courseChoice} />
-      <WriteButton label={t('desk.startNow')} mutation={startWalkIn} onPress={startService} />
+      <WriteButton
+        label={t('desk.startNow')}
+        mutation={{ isPending: startWalkIn.isPending, error }}
+        onPress={startService}
+      />
     </Sheet>
   );
 }

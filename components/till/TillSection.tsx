@@ -8,6 +8,7 @@ import type { RouteInput } from '@/contract/routes';
 import { formatVnd } from '@/contract/rules/money';
 import { TENDER_METHODS } from '@/contract/rules/till';
 import { useBillQuote, useCreateBill, useUnpaidVisits } from '@/hooks/queries/till';
+import { useErrorOfInput } from '@/hooks/useErrorOfInput';
 import { ConnectionError } from '@/lib/api/errors';
 import { type BillDraftProps, EMPTY_BILL_DRAFT, toBillContents } from '@/lib/till/bill-draft';
 import { calculateTenderAmounts, EXACT_CASH_TENDER } from '@/lib/till/tender';
@@ -35,6 +36,7 @@ export function TillSection({
   const [tender, setTender] = useState(EXACT_CASH_TENDER);
   const createBill = useCreateBill();
   const paidBill = createBill.data;
+  const paymentError = useErrorOfInput(createBill.error, [draft, tender]);
 
   const visitsQuery = useUnpaidVisits({ branchId, customerId });
   // Until it has refetched, the list still holds the visits that were just paid.
@@ -97,7 +99,7 @@ export function TillSection({
       {contents && (
         <WriteButton
           label={quote.isSuccess ? `${t('till.pay')} · ${formatVnd(totalVnd)}` : t('till.pay')}
-          mutation={createBill}
+          mutation={{ isPending: createBill.isPending, error: paymentError }}
           isDisabled={!quote.isSuccess || quote.isPlaceholderData || !isValid}
           onPress={() => void sendPayment({ ...contents, payments, changeVnd, sellerId: draft.sellerId })}
           className="border-t border-divider px-4 py-3"

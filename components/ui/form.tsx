@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type FieldValues, useWatch } from 'react-hook-form';
+import { useErrorOfInput } from '@/hooks/useErrorOfInput';
 import { type FormSubmission, useFormSubmission } from '@/hooks/useFormSubmission';
 import { useGoBack } from '@/hooks/useGoBack';
+import type { ButtonProps } from './button';
 import { Screen } from './screen';
 import { Sheet } from './sheet';
 import { UnsavedChangesGuard } from './unsaved-changes-guard';
@@ -10,6 +12,14 @@ import { WriteButton } from './write-button';
 interface FormProps<Input extends FieldValues, Output> extends FormSubmission<Input, Output> {
   title: string;
   children: ReactNode;
+}
+
+function SubmitButton<Input extends FieldValues, Output>({
+  submission: { form, mutation },
+  ...buttonProps
+}: ButtonProps & { submission: FormSubmission<Input, Output> }): ReactElement {
+  const error = useErrorOfInput(mutation.error, useWatch({ control: form.control }));
+  return <WriteButton mutation={{ isPending: mutation.isPending, error }} {...buttonProps} />;
 }
 
 /** A form as a screen: a pinned submit button, a guard for unsaved input, and back (or `onSaved`) once saved. */
@@ -22,7 +32,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const goBack = useGoBack();
   const { hasUnsavedChanges, buttonProps } = useFormSubmission(submission, onSaved ?? goBack);
   return (
-    <Screen title={title} footer={<WriteButton mutation={submission.mutation} {...buttonProps} />}>
+    <Screen title={title} footer={<SubmitButton submission={submission} {...buttonProps} />}>
       {children}
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
@@ -40,7 +50,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   return (
     <Sheet title={title} hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
       {children}
-      <WriteButton mutation={submission.mutation} {...buttonProps} />
+      <SubmitButton submission={submission} {...buttonProps} />
     </Sheet>
   );
 }
