@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Topic } from '@/contract/topics';
 import { Db } from './queries';
-import { sql } from './sql';
+import { type Sql, sql } from './sql';
 
 export type { Db };
 export type Clock = () => Date;
@@ -17,11 +17,28 @@ export interface Audience {
 export type Change = Audience & { topics: readonly Topic[] };
 
 const DEADLOCK_DETECTED = '40P01';
+const IN_FAILED_TRANSACTION = '25P02';
 const MAX_ATTEMPTS = 3;
 
 export class Transaction extends Db {
   readonly changes: Change[] = [];
-  private readonly finalSteps: { lockKey: string; run: () => Promise<unknown> }[] = [];
+  private readonly finalSteps: { lockKey: string; run: () => unknown }[] = [];
+  private readonly sentStatements: Promise<unknown>[] = [];
+  private sendError: unknown;
+
+  /**
+   * Sends a statement whose result is not needed, without waiting for it. The connection runs statements
+   * in order, so later ones see its effect, and its failure fails the transaction.
+   */
+  send(statement: Sql): void {
+    this.sentStatements.push(this.execute(statement).catch((error: unknown) => (this.sendError ??= error)));
+  }
+
+  /** Throws the first failure among the sent statements. */
+  async waitForSentStatements(): Promise<void> {
+    await Promise.all(this.sentStatements);
+    if (this.sendError) throw this.sendError;
+  }
 
   /** Refreshes the audience's open screens once the transaction commits. */
   markStale(topics: readonly Topic[], audience: Audience): void {
@@ -38,14 +55,16 @@ export class Transaction extends Db {
   }
 
   /** Defers a write to a contended row, so its lock is held briefly. Steps run in `lockKey` order. */
-  deferUntilCommit(lockKey: string, run: () => Promise<unknown>): void {
+  deferUntilCommit(lockKey: string, run: () => unknown): void {
     this.finalSteps.push({ lockKey, run });
   }
 
   async commit(): Promise<void> {
     this.finalSteps.sort((first, second) => first.lockKey.localeCompare(second.lockKey));
     for (const step of this.finalSteps) await step.run();
-    await this.execute(sql`commit`);
+    // After a failed statement COMMIT rolls back, so it is safe to send before the earlier results arrive.
+    this.send(sql`commit`);
+    await this.waitForSentStatements();
   }
 }
 
@@ -78,7 +97,7 @@ export class Database {
     const tx = new Transaction(client, this.clock());
     let isConnectionBroken = false;
     try {
-      await client.query('begin');
+      tx.send(sql`begin`);
       const result = await work(tx);
       await tx.commit();
       this.publishChanges(tx.changes);
@@ -86,6 +105,8 @@ export class Database {
     } catch (error) {
       tx.close();
       await client.query('rollback').catch(() => (isConnectionBroken = true));
+      if (error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION)
+        await tx.waitForSentStatements();
       throw error;
     } finally {
       tx.close();

@@ -28,7 +28,7 @@ export async function runOncePerKey<Result>(
   }
 
   const result = await work(tx);
-  await tx.execute(sql`
+  tx.send(sql`
     update idempotency_keys set result = ${JSON.stringify(result)} where user_id = ${userId} and key = ${key}`);
   return result;
 }

@@ -82,8 +82,10 @@ export function isBookable(calendar: ServiceCalendar): boolean {
 
 /** Serialises the bookings of each branch-day. Dates are locked in order, so two moves cannot deadlock. */
 export async function lockBranchDays(tx: Transaction, branchId: string, dates: string[]): Promise<void> {
-  await tx.acquireLock(`calendar:${branchId}`, 'shared');
-  for (const date of [...new Set(dates)].sort()) await tx.acquireLock(`calendar:${branchId}:${date}`);
+  await Promise.all([
+    tx.acquireLock(`calendar:${branchId}`, 'shared'),
+    ...[...new Set(dates)].sort().map((date) => tx.acquireLock(`calendar:${branchId}:${date}`)),
+  ]);
 }
 
 /** Waits for the branch's bookings in flight and holds back new ones, while working time is taken away. */

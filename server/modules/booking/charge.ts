@@ -35,7 +35,7 @@ export async function setAppointmentPrice(
   byUserId: string,
 ): Promise<void> {
   if (appointment.courseId) throw new ApiError('invalid_transition');
-  await tx.execute(sql`update appointments set price_vnd = ${priceVnd} where id = ${appointment.id}`);
+  tx.send(sql`update appointments set price_vnd = ${priceVnd} where id = ${appointment.id}`);
   if (appointment.status === 'completed') {
     await settleCharge(
       tx,

@@ -30,17 +30,16 @@ interface ClaimedSlot {
   endAt: Date;
 }
 
-async function assertBelowBookingLimit(
+async function countFutureAppointments(
   tx: Transaction,
   customerId: string,
   movingId?: string,
-): Promise<void> {
+): Promise<number> {
   const { count } = await tx.queryRow<{ count: number }>(sql`
     select count(*) from appointments
     where customer_id = ${customerId} and start_at > ${tx.now} and status in ('pending', 'confirmed')
       and id is distinct from ${movingId}`);
-  if (count >= MAX_FUTURE_APPOINTMENTS)
-    throw new ApiError('too_many_appointments', { limit: MAX_FUTURE_APPOINTMENTS });
+  return count;
 }
 
 /**
@@ -53,8 +52,12 @@ export async function claimSlot(tx: Transaction, request: SlotRequest): Promise<
   const startAt = new Date(booker === 'desk' ? toEpochMinute(request.startAt) * MINUTE_MS : request.startAt);
   const date = toLocalDate(startAt);
 
-  await lockBranchDays(tx, request.branchId, moving ? [date, toLocalDate(moving.startAt)] : [date]);
-  const calendar = await loadCalendar(tx, { ...request, firstDate: date, lastDate: date });
+  // One round trip. The statements run in order, so both reads happen under the locks.
+  const [, calendar, futureCount] = await Promise.all([
+    lockBranchDays(tx, request.branchId, moving ? [date, toLocalDate(moving.startAt)] : [date]),
+    loadCalendar(tx, { ...request, firstDate: date, lastDate: date }),
+    countFutureAppointments(tx, request.customerId, moving?.id),
+  ]);
   if (!isBookable(calendar)) throw new ApiError('not_bookable');
 
   const isTimeUnchanged = moving !== undefined && toEpochMs(moving.startAt) === startAt.getTime();
@@ -63,7 +66,9 @@ export async function claimSlot(tx: Transaction, request: SlotRequest): Promise<
     : checkStartTime({ startAt, openTime: calendar.openTime, booker, now: tx.now });
   if (refusal)
     throw new ApiError(refusal, { leadMinutes: BOOKING_LEAD_MINUTES, windowDays: BOOKING_WINDOW_DAYS });
-  if (startAt > tx.now) await assertBelowBookingLimit(tx, request.customerId, moving?.id);
+  if (startAt > tx.now && futureCount >= MAX_FUTURE_APPOINTMENTS) {
+    throw new ApiError('too_many_appointments', { limit: MAX_FUTURE_APPOINTMENTS });
+  }
 
   const [therapistId] = findFreeTherapistIds(calendar, startAt, calendar.durationMin);
   if (!therapistId) throw new ApiError('slot_taken');

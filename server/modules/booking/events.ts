@@ -28,7 +28,7 @@ export async function recordAppointmentEvent(tx: Transaction, change: Appointmen
   const { id: refId, branchId } = appointment;
   const userIds = [appointment.customerId, appointment.therapistId];
 
-  await tx.execute(sql`
+  tx.send(sql`
     insert into appointment_events (appointment_id, type, by_user_id, at)
     values (${refId}, ${type}, ${byUserId}, ${tx.now})`);
   if (isAppointmentMessage(type)) {

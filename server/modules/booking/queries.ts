@@ -4,7 +4,6 @@ import { addDays, toInstant } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
 import { empty, type Sql, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
-import { lockUser } from '../people/users';
 
 /** Selects from the alias `a`. */
 export const SELECT_APPOINTMENTS = sql`
@@ -41,10 +40,9 @@ export function getAppointment(db: Db, id: string): Promise<Appointment> {
 }
 
 /** Locks the customer, then the appointment, and returns its current state. Applies no scope. */
-export async function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
-  const { customerId } = await tx.queryRow<{ customerId: string }>(
-    sql`select customer_id from appointments where id = ${id}`,
+export function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
+  tx.send(
+    sql`select 1 from users where id = (select customer_id from appointments where id = ${id}) for no key update`,
   );
-  await lockUser(tx, customerId);
   return tx.queryRow(sql`${SELECT_APPOINTMENTS} where a.id = ${id} for no key update of a`);
 }

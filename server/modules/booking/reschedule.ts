@@ -43,7 +43,7 @@ export async function rescheduleAppointment(
   });
 
   const isMoved = slot.startAt.getTime() !== toEpochMs(previous.startAt);
-  await tx.execute(sql`
+  tx.send(sql`
     update appointments
     set therapist_id = ${slot.therapistId}, any_therapist = ${therapistId === null},
       start_at = ${slot.startAt}, end_at = ${slot.endAt}, needs_handover = false

@@ -45,7 +45,7 @@ export async function transitionAppointment(
     checkedInAt: current.checkedInAt ?? (hasArrived ? tx.now.toISOString() : null),
     needsHandover: current.needsHandover && isAwaitingService(status),
   };
-  await tx.execute(sql`
+  tx.send(sql`
     update appointments
     set status = ${status}, status_changed_at = ${tx.now}, price_vnd = ${priceVnd},
       checked_in_at = ${appointment.checkedInAt}, needs_handover = ${appointment.needsHandover}
@@ -73,7 +73,7 @@ export async function checkInAppointment(
   if (current.checkedInAt) return current;
   if (!canCheckIn(current, tx.now)) throw new ApiError('invalid_transition');
 
-  await tx.execute(sql`update appointments set checked_in_at = ${tx.now} where id = ${current.id}`);
+  tx.send(sql`update appointments set checked_in_at = ${tx.now} where id = ${current.id}`);
   const appointment = { ...current, checkedInAt: tx.now.toISOString() };
   await recordAppointmentEvent(tx, { type: 'checked_in', appointment, byUserId });
   return appointment;

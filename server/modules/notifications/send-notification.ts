@@ -39,7 +39,7 @@ export async function sendNotification(tx: Transaction, notification: NewNotific
   if (userIds.length === 0) return;
 
   const supersededRefId = keepsUnsentSms ? null : refId;
-  await tx.execute(sql`
+  tx.send(sql`
     with superseded as (
       delete from outgoing_messages where user_id = any(${userIds}) and ref_id = ${supersededRefId} and channel = 'sms'
     )

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { sql } from '@/server/db/sql';
+import { setUpServer } from '@/test/support/suite-server';
+
+const server = setUpServer();
+
+const insertHoliday = sql`insert into holidays (date, name) values ('2027-09-02', 'Quốc khánh')`;
+
+test.each([
+  ['as the last step', async () => {}],
+  ['before a query', (tx) => tx.queryRow(sql`select 1`)],
+])('a sent statement that fails %s rolls back with its own error', async (_description, runNextStep) => {
+  const transaction = server.database.runTransaction((tx) => {
+    tx.send(insertHoliday);
+    tx.send(insertHoliday);
+    return runNextStep(tx);
+  });
+  await expect(transaction).rejects.toThrow('duplicate key');
+  expect(await server.database.getReader().queryRows(sql`select 1 from holidays`)).toEqual([]);
+});
