@@ -15,6 +15,7 @@ import {
 } from '../schemas';
 import { SERVICE_CATEGORIES } from './catalog';
 import { coursePlanRoutes } from './course-plans';
+import { reportScopeSchema } from './finance';
 import { treatmentNoteRoutes } from './treatment-notes';
 
 const courseSchema = z.object({
@@ -120,7 +121,7 @@ export const soldCourseRoutes = {
     path: '/finance/courses',
     summary: 'Total the courses sold, used and still owed in a month',
     access: ACCESS.owner,
-    input: z.object({ branchId: idSchema.optional(), month: monthSchema }),
+    input: reportScopeSchema.extend({ month: monthSchema }),
     output: courseTotalsSchema,
   },
   extendCourse: {

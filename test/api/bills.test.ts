@@ -200,3 +200,10 @@ test.each([
   await server.database.pool.query(addToAmount, [-1, id]);
   expect(mismatches).toContainEqual(expect.stringContaining(`Mismatch in ${checkName}`));
 });
+
+test('a deactivated branch sells no course', async () => {
+  const plan = await createCoursePlan(spa);
+  await spa.admin.call('updateBranch', { id: spa.branchId, active: false });
+  const { body } = await sendBill({ coursePlanIds: [plan.id], cashVnd: 1_000_000 });
+  expect(body.code).toBe('branch_not_selling');
+});

@@ -173,3 +173,11 @@ test.each([
   await server.database.pool.query(statement, [courseId, -1]);
   expect(mismatches).toContainEqual(expect.stringContaining(`Mismatch in ${checkName}`));
 });
+
+test.each([
+  ['manager', 1_000_000],
+  ['investor', 0],
+])("a partner's course sales held as %s sum to %d", async (heldAs, expectedVnd) => {
+  const month = (await getCourse()).createdAt.slice(0, 7);
+  expect((await spa.partner.call('getCourseTotals', { month, heldAs })).soldVnd).toBe(expectedVnd);
+});

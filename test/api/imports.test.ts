@@ -150,6 +150,16 @@ describe('employees', () => {
       (employee) => employee.phone === phone,
     );
 
+  test('an imported therapist takes over an appointment that nobody could serve', async () => {
+    const { id } = await spa.customer.call('createAppointment', spa.buildBooking());
+    await spa.partner.call('endEmployment', { id: spa.therapist.id });
+    await commitFile('importEmployees', createEmployeeFile(createPhone()));
+    expect(await spa.customer.call('getAppointment', { id })).toMatchObject({
+      therapistName: 'Đỗ Thảo Vy',
+      needsHandover: false,
+    });
+  });
+
   test('the same file twice hires once', async () => {
     const phone = createPhone();
     await commitFile('importEmployees', createEmployeeFile(phone));

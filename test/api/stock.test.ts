@@ -148,6 +148,11 @@ describe('transfers', () => {
     expect((await sendMove('transfer', 1, { toBranchId: branchId })).status).toBe(400);
   });
 
+  test('a transfer to a deactivated branch is refused', async () => {
+    await spa.admin.call('updateBranch', { id: toBranchId, active: false });
+    expect((await sendMove('transfer', 1, { toBranchId })).status).toBe(400);
+  });
+
   test('a transfer to an unknown branch moves nothing', async () => {
     expect((await sendMove('transfer', 1, { toBranchId: crypto.randomUUID() })).status).toBe(404);
     expect(await getLevel()).toMatchObject({ quantity: 10 });

@@ -4,6 +4,7 @@ import { shiftMonth, toInstant } from '@/contract/rules/time';
 import { queryPage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
+import { matchReportBranch } from '../finance/report-scope';
 import { getCourse, lockCourse, selectCourses } from './queries';
 import { getCourseTotals } from './totals';
 import { extendCourse } from './validity';
@@ -61,5 +62,5 @@ export const soldCourseHandlers: Handlers<typeof soldCourseRoutes> = {
   },
 
   getCourseTotals: ({ db, scope, input }) =>
-    getCourseTotals(db, scope.matchBranch(sql`branch_id`, input.branchId), input.month),
+    getCourseTotals(db, matchReportBranch(scope, sql`branch_id`, input), input.month),
 };

@@ -1,8 +1,10 @@
+import { createFieldError } from '@/contract/api-error';
 import type { StockMove } from '@/contract/routes/stock';
 import type { StockLine } from '@/contract/rules/stock';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import { recordAudit } from '../audit/audit-log';
+import { getBranch } from '../catalog/branches';
 import { postFinanceEntry } from '../finance/ledger';
 import { lockStockLevel, type MoveSource, type PostedMove, postStockMoves } from './ledger';
 
@@ -60,6 +62,7 @@ export async function transferStock(
   toBranchId: string,
   line: StockLine,
 ): Promise<PostedMove[]> {
+  if (!(await getBranch(tx, toBranchId)).active) throw createFieldError('toBranchId', 'invalid');
   // Locking in branch order keeps two opposite transfers from deadlocking.
   for (const branchId of [source.branchId, toBranchId].sort())
     await lockStockLevel(tx, branchId, line.productId);

@@ -6,6 +6,7 @@ import { POINT_VALUE_VND } from '@/contract/rules/points';
 import { allocateDiscount } from '@/contract/rules/till';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
+import { getBranch } from '../catalog/branches';
 import { getCoursePlanOnSale } from '../courses/plans';
 import { quoteOrder } from '../orders/quote';
 
@@ -47,7 +48,9 @@ async function loadProductLines(db: Db, { branchId, customerId, lines }: BillCon
   });
 }
 
-async function loadCourseLines(db: Db, { coursePlanIds }: BillContents): Promise<BillLine[]> {
+async function loadCourseLines(db: Db, { branchId, coursePlanIds }: BillContents): Promise<BillLine[]> {
+  if (coursePlanIds.length === 0) return [];
+  if (!(await getBranch(db, branchId)).active) throw new ApiError('branch_not_selling');
   const lines: BillLine[] = [];
   for (const planId of coursePlanIds) {
     const { name, priceVnd } = await getCoursePlanOnSale(db, planId);

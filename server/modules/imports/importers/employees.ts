@@ -3,6 +3,7 @@ import { DEFAULT_ANNUAL_LEAVE_DAYS, employmentSchema } from '@/contract/routes/e
 import { foldText } from '@/contract/rules/text';
 import { sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
+import { handOverAppointments } from '../../booking/handover';
 import { hireEmployee } from '../../people/employees';
 import {
   type CellParser,
@@ -93,6 +94,7 @@ export function createEmployeeImporter(branchId: string, scope: Scope): Importer
       for (const row of rows) {
         await hireEmployee(tx, scope, { ...row, branchId, title: row.title ?? DEFAULT_TITLES[row.job] });
       }
+      await handOverAppointments(tx, { branchId, byUserId: scope.userId });
     },
   };
 }
