@@ -66,6 +66,7 @@ export function calculatePayslipLines(basis: PayBasis, workingDates: readonly st
 
   for (const salaryVnd of new Set(salaryPeriods.map((period) => period.baseSalaryVnd))) {
     const dates = workingDates.filter((date) => findSalaryOnDate(salaryPeriods, date) === salaryVnd);
+    if (dates.length === 0) continue;
     const unpaidDays = sumBy(unpaidLeave, ({ date, days }) => (dates.includes(date) ? days : 0));
     lines.push({ kind: 'base', source: 'salary', ...prorateSalary(salaryVnd, dates.length, workingDays) });
     if (unpaidDays === 0) continue;

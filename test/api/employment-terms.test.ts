@@ -67,6 +67,13 @@ describe('a raise', () => {
     expect((await draftPayslip(spa)).baseVnd).toBe(9_000_000);
   });
 
+  test("backdated by the new branch's partner leaves the earlier branch's pay unchanged", async () => {
+    await updateEmployeeOn('2027-04-01', { branchId: otherSpa.branchId });
+    const change = { id: employee.id, baseSalaryVnd: RAISED_SALARY_VND, effectiveDate: '2027-03-22' };
+    await otherSpa.partner.call('updateEmployee', change);
+    expect((await draftPayslip(spa)).baseVnd).toBe(SALARY_VND);
+  });
+
   test('cannot be dated in the future', async () => {
     const change = { id: employee.id, baseSalaryVnd: RAISED_SALARY_VND, effectiveDate: '2027-03-02' };
     expect((await spa.partner.send('updateEmployee', change)).status).toBe(400);

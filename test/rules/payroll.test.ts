@@ -42,3 +42,12 @@ test('a whole month of unpaid leave gives a net pay of zero', () => {
   const unpaidLeave = WORKING_DATES.map((date) => ({ date, days: 1 }));
   expect(calculateTotals({ baseSalaryVnd: 8_000_000, unpaidLeave }).netVnd).toBe(0);
 });
+
+test('a salary that covers only a Sunday gives no line', () => {
+  const salaryPeriods = [
+    { baseSalaryVnd: 5_400_000, startDate: '2027-03-07', endDate: '2027-03-07' },
+    { baseSalaryVnd: 8_100_000, startDate: '2027-03-08', endDate: null },
+  ];
+  const lines = calculatePayslipLines({ salaryPeriods, commissionVnd: 0, unpaidLeave: [] }, WORKING_DATES);
+  expect(lines).toMatchObject([{ days: 21, amountVnd: 6_300_000 }]);
+});

@@ -100,7 +100,7 @@ export async function updateEmployment(
     markEmployeeStale(tx, userId, previous.branchId);
   }
   const defaultEffectiveDate = getDefaultEffectiveDate({ ...previous, ...changes }, tx.now);
-  await updatePastTerms(tx, previous, changes, effectiveDate ?? defaultEffectiveDate);
+  await updatePastTerms(tx, scope, previous, changes, effectiveDate ?? defaultEffectiveDate);
   await tx.execute(
     sql`update employees set ${toAssignments({ ...changes, branchId })} where user_id = ${userId}`,
   );

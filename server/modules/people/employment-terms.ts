@@ -3,6 +3,7 @@ import type { BranchMonth } from '@/contract/routes/payroll';
 import { addDays, getMonthBounds } from '@/contract/rules/time';
 import type { Transaction } from '@/server/db/database';
 import { type Sql, sql, toAssignments } from '@/server/db/sql';
+import type { Scope } from '@/server/http/scope';
 
 type TermsChange = Partial<Pick<Employment, 'branchId' | 'baseSalaryVnd' | 'hireDate'>>;
 
@@ -26,21 +27,23 @@ async function splitPeriod(tx: Transaction, userId: string, date: string): Promi
 
 /**
  * Call before writing `change` to the employees row. Days before `effectiveDate` keep their salary and branch.
- * The past terms of the current employment are those with its hire date.
+ * The past terms of the current employment are those with its hire date. Those outside `scope` stay unchanged.
  */
 export async function updatePastTerms(
   tx: Transaction,
+  scope: Scope,
   previous: Employee,
   change: TermsChange,
   effectiveDate: string,
 ): Promise<void> {
   const { userId } = previous;
   const { hireDate = previous.hireDate } = change;
+  const isInScope = scope.matchBranch(sql`branch_id`);
   if (hireDate !== previous.hireDate) {
     await tx.execute(sql`update employees set hire_date = ${hireDate} where user_id = ${userId}`);
     await tx.execute(sql`
       update past_employment_terms set hire_date = ${hireDate}
-      where employee_id = ${userId} and hire_date = ${previous.hireDate}`);
+      where employee_id = ${userId} and hire_date = ${previous.hireDate} and ${isInScope}`);
   }
 
   const changedTerms = {
@@ -54,7 +57,7 @@ export async function updatePastTerms(
   }
   await tx.execute(sql`
     update past_employment_terms set ${toAssignments(changedTerms)}
-    where employee_id = ${userId} and hire_date = ${hireDate} and end_date >= ${effectiveDate}`);
+    where employee_id = ${userId} and hire_date = ${hireDate} and end_date >= ${effectiveDate} and ${isInScope}`);
 }
 
 /** True for a row of `employment_periods` (alias `period`) that has a day in `month`. */
