@@ -168,6 +168,16 @@ describe('commission', () => {
     ]);
   });
 
+  test('is not earned on counter sales by a former employee who is now a partner', async () => {
+    const { id, phone } = spa.receptionist;
+    await spa.partner.call('updateEmployee', { id, productCommissionPct: 5 });
+    await spa.partner.call('endEmployment', { id });
+    await spa.admin.call('createRoleAssignment', { phone, role: 'partner', branchId: spa.branchId });
+    const { product } = await createStockedShop(spa);
+    await payBill(spa, { lines: [{ productId: product.id, qty: 2 }], cashVnd: 400_000 });
+    expect((await runPayroll(MARCH, spa.receptionist)).commissionVnd).toBe(0);
+  });
+
   test('earned after publishing goes on the next draft only', async () => {
     await runAndPublish();
     await spa.completeVisit();

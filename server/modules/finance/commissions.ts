@@ -11,7 +11,8 @@ interface CommissionSource {
 
 /**
  * The one writer of the commission ledger, which payroll reads. Follows a charge from `previousVnd`
- * (0 at first) to `currentVnd`, at the rate of the first entry. A seller who is no employee earns none.
+ * (0 at first) to `currentVnd`, at the rate of the first entry. A seller whom the branch does not employ earns none;
+ * a therapist still earns on a visit that is completed after they left.
  */
 export async function settleCommission(
   tx: Transaction,
@@ -19,10 +20,13 @@ export async function settleCommission(
   { previousVnd, currentVnd }: { previousVnd: number; currentVnd: number },
 ): Promise<void> {
   const rateColumn = sourceType === 'appointment' ? sql`service_commission_pct` : sql`product_commission_pct`;
+  const isEligible =
+    sourceType === 'appointment' ? sql`true` : sql`branch_id = ${branchId} and end_date is null`;
   const { percent } = await tx.queryRow<{ percent: number | null }>(sql`
     select coalesce(
       (select percent from commission_entries where source_id = ${sourceId} limit 1),
-      (select ${rateColumn} from employees where user_id = ${employeeId} and ${previousVnd === 0})) as percent`);
+      (select ${rateColumn} from employees
+        where user_id = ${employeeId} and ${isEligible} and ${previousVnd === 0})) as percent`);
   if (!percent) return;
 
   const amountVnd = applyPercent(currentVnd, percent) - applyPercent(previousVnd, percent);
