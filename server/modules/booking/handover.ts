@@ -102,6 +102,7 @@ export async function handOverAppointments(
   const appointments = await lockAffectedAppointments(tx, change);
   const substituteFinder = await loadSubstituteFinder(tx, appointments);
   const flaggedAppointments: Appointment[] = [];
+  const clearedAppointments: Appointment[] = [];
   let reassignedCount = 0;
 
   for (const appointment of appointments) {
@@ -112,10 +113,14 @@ export async function handOverAppointments(
       substituteFinder.recordReassignment(appointment, therapistId);
       reassignedCount += 1;
     } else if (needsHandover !== appointment.needsHandover) {
-      await setNeedsHandover(tx, appointment, needsHandover);
-      if (needsHandover) flaggedAppointments.push(appointment);
+      (needsHandover ? flaggedAppointments : clearedAppointments).push(appointment);
     }
   }
+  // Issued together, so that the statements are pipelined while the calendar is locked.
+  await Promise.all([
+    ...flaggedAppointments.map((appointment) => setNeedsHandover(tx, appointment, true)),
+    ...clearedAppointments.map((appointment) => setNeedsHandover(tx, appointment, false)),
+  ]);
   await notifyDesk(tx, flaggedAppointments);
   await queueWaitlistChecks(tx, change.branchId);
   tx.markStale(['slots', 'rota'], { branchId: change.branchId });
