@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
+import { runExclusively } from './run-exclusively';
 import type { SpreadsheetTasks } from './tasks';
 
 const MAX_HEAP_MB = 1024;
@@ -14,8 +15,6 @@ const LOADER_ARGUMENTS = FILE_EXTENSION === '.ts' ? ['--require', 'tsx/cjs'] : [
 type TaskName = keyof SpreadsheetTasks;
 type TaskInput<Name extends TaskName> = Parameters<SpreadsheetTasks[Name]>[0];
 type TaskOutput<Name extends TaskName> = Awaited<ReturnType<SpreadsheetTasks[Name]>>;
-
-let previousTaskEnd: Promise<unknown> = Promise.resolve();
 
 async function runInWorker<Name extends TaskName>(
   taskName: Name,
@@ -34,13 +33,10 @@ async function runInWorker<Name extends TaskName>(
   }
 }
 
-/** Runs a task in a thread of its own, so that the server keeps answering. Tasks run one at a time, to bound memory. */
+/** Runs a task in a thread of its own, so that the server keeps answering. */
 export function runSpreadsheetTask<Name extends TaskName>(
   taskName: Name,
   input: TaskInput<Name>,
 ): Promise<TaskOutput<Name>> {
-  const output = previousTaskEnd.then(() => runInWorker(taskName, input));
-  // Resolving to undefined keeps the queue from holding on to a large output.
-  previousTaskEnd = Promise.allSettled([output]).then(() => undefined);
-  return output;
+  return runExclusively(() => runInWorker(taskName, input));
 }

@@ -1,9 +1,12 @@
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import { XLSX_CONTENT_TYPE } from '@/contract/routes/exports';
 import type { BinaryOutput, Language } from '@/contract/schemas';
-import { runSpreadsheetTask } from './run-task';
 import type { Cell } from './sheet';
 
 const HEADING_PADDING = 3;
+const ROWS_PER_EVENT_LOOP_TURN = 50;
 
 // The text format `@` keeps a value such as `=1+1` from becoming a formula, even when the cell is edited.
 const COLUMN_STYLES = {
@@ -39,24 +42,36 @@ function toCell(value: string | number | null, column: WorkbookColumn, language:
   return column.labels?.[value]?.[language] ?? value;
 }
 
-/** An .xlsx file of one sheet, with real numbers and dates. */
+/** An .xlsx file of one sheet, with real numbers and dates. Only the compressed file is held in memory. */
 export async function writeWorkbook(
   layout: WorkbookLayout,
-  records: readonly WorkbookRecord[],
+  records: Iterable<WorkbookRecord> | AsyncIterable<WorkbookRecord>,
   language: Language,
 ): Promise<BinaryOutput> {
+  // Loaded on first use, to keep the server's start-up time and idle memory low.
+  const { default: ExcelJS } = await import('exceljs');
   const title = layout.title[language];
   const columns = Object.entries(layout.columns);
-  const bytes = await runSpreadsheetTask('writeWorkbook', {
-    sheetName: title,
-    columns: columns.map(([, column]) => {
-      const { format, width } = COLUMN_STYLES[column.type];
-      const heading = column[language];
-      return { heading, format, width: Math.max(width, heading.length + HEADING_PADDING) };
-    }),
-    rows: records.map((record) =>
-      columns.map(([field, column]) => toCell(record[field] ?? null, column, language)),
-    ),
+
+  const stream = new PassThrough();
+  const bytes = buffer(stream);
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
+  const sheet = workbook.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
+  sheet.columns = columns.map(([, column]) => {
+    const { format, width } = COLUMN_STYLES[column.type];
+    const header = column[language];
+    return { header, style: { numFmt: format }, width: Math.max(width, header.length + HEADING_PADDING) };
   });
-  return { bytes, contentType: XLSX_CONTENT_TYPE, fileName: `${title}.xlsx` };
+  sheet.getRow(1).font = { bold: true };
+
+  for await (const record of records) {
+    const row = sheet.addRow(
+      columns.map(([field, column]) => toCell(record[field] ?? null, column, language)),
+    );
+    row.commit();
+    // Lets other requests and the compression run.
+    if (row.number % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+  }
+  await workbook.commit();
+  return { bytes: await bytes, contentType: XLSX_CONTENT_TYPE, fileName: `${title}.xlsx` };
 }

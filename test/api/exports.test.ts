@@ -98,3 +98,25 @@ test("headings are in the caller's language", async () => {
   const [headings] = await readSheet(await spa.partner.call('exportCustomers'));
   expect(headings.slice(0, 2)).toEqual(['Họ tên', 'Số điện thoại']);
 });
+
+function insertRentEntries(count) {
+  return server.database.pool.query(
+    `insert into finance_entries (branch_id, kind, category, amount_vnd, date, created_at)
+    select $1, 'expense', 'rent', amount_vnd, '2027-03-01', $2 from generate_series(1, $3::integer) amount_vnd`,
+    [branchId, server.getTime(), count],
+  );
+}
+
+test('an export of several cursor batches has every row once', async () => {
+  await insertRentEntries(2_500);
+  const amountsVnd = (await exportRows(spa.partner, 'exportFinance')).map((cells) => cells[4]);
+  expect([amountsVnd.length, new Set(amountsVnd).size]).toEqual([2_500, 2_500]);
+});
+
+test('more simultaneous exports than connections all finish', async () => {
+  await insertRentEntries(1);
+  const exports = await Promise.all(
+    Array.from({ length: 12 }, () => exportRows(spa.partner, 'exportFinance')),
+  );
+  expect(exports.map((rows) => rows.length)).toEqual(Array(12).fill(1));
+});

@@ -1,32 +1,12 @@
-import { ApiError } from '@/contract/api-error';
 import type { exportsRoutes } from '@/contract/routes/exports';
 import { getMonthBounds } from '@/contract/rules/time';
-import type { BinaryOutput } from '@/contract/schemas';
-import type { Db } from '@/server/db/database';
 import { matchOptional, type Sql, sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
-import type { Scope } from '@/server/http/scope';
-import {
-  type WorkbookLayout,
-  type WorkbookRecord,
-  writeWorkbook,
-} from '@/server/spreadsheets/write-workbook';
 import { matchIndividualPay } from '../finance/individual-pay';
-import { getUser } from '../people/users';
 import { selectPointsBalance } from '../points/queries';
 import { IS_STOCK_LISTED } from '../stock/queries';
+import { exportQuery } from './export-query';
 import { CUSTOMERS_LAYOUT, FINANCE_LAYOUT, PAYROLL_LAYOUT, STATEMENTS_LAYOUT, STOCK_LAYOUT } from './layouts';
-
-// A workbook is built in memory.
-const MAX_EXPORT_ROWS = 150_000;
-
-async function exportQuery(db: Db, scope: Scope, layout: WorkbookLayout, query: Sql): Promise<BinaryOutput> {
-  const records = await db.queryRows<WorkbookRecord>(sql`${query} limit ${MAX_EXPORT_ROWS + 1}`);
-  if (records.length > MAX_EXPORT_ROWS)
-    throw new ApiError('export_too_large', { limitRows: MAX_EXPORT_ROWS });
-  const { language } = await getUser(db, scope.userId);
-  return writeWorkbook(layout, records, language);
-}
 
 function matchMonth(dateColumn: Sql, month: string | undefined): Sql {
   if (!month) return sql`true`;
@@ -35,7 +15,7 @@ function matchMonth(dateColumn: Sql, month: string | undefined): Sql {
 }
 
 export const exportHandlers: Handlers<typeof exportsRoutes> = {
-  exportFinance({ db, scope, input }) {
+  exportFinance({ services, scope, input }) {
     const query = sql`
       select entry.date, branch.name as branch_name, entry.category, entry.note, author.name as by_user_name,
         case when entry.kind = 'income' then entry.amount_vnd end as income_vnd,
@@ -45,10 +25,10 @@ export const exportHandlers: Handlers<typeof exportsRoutes> = {
       left join users author on author.id = entry.by_user_id
       where ${scope.matchBranch(sql`entry.branch_id`, input.branchId)} and ${matchMonth(sql`entry.date`, input.month)}
       order by entry.date, entry.id`;
-    return exportQuery(db, scope, FINANCE_LAYOUT, query);
+    return exportQuery(services.database, scope, { cursorName: 'finance', layout: FINANCE_LAYOUT, query });
   },
 
-  exportStatements({ db, scope, input }) {
+  exportStatements({ services, scope, input }) {
     const query = sql`
       select month, branch.name as branch_name, income_vnd, visible.payroll_vnd, royalty_pct, royalty_vnd, profit_vnd,
         expense_vnd - coalesce(visible.payroll_vnd, 0) - royalty_vnd as other_expense_vnd,
@@ -62,10 +42,14 @@ export const exportHandlers: Handlers<typeof exportsRoutes> = {
       where statement.status = 'closed' and ${scope.matchBranch(sql`statement.branch_id`, input.branchId)}
         and ${matchOptional(sql`month`, input.month)}
       order by month, branch.search_name`;
-    return exportQuery(db, scope, STATEMENTS_LAYOUT, query);
+    return exportQuery(services.database, scope, {
+      cursorName: 'statements',
+      layout: STATEMENTS_LAYOUT,
+      query,
+    });
   },
 
-  exportPayroll({ db, scope, input }) {
+  exportPayroll({ services, scope, input }) {
     const query = sql`
       select month, branch.name as branch_name, employee.name, payslip.status,
         base_vnd, commission_vnd, allowance_vnd, deduction_vnd, net_vnd
@@ -74,19 +58,19 @@ export const exportHandlers: Handlers<typeof exportsRoutes> = {
       join users employee on employee.id = payslip.employee_id
       where ${scope.matchBranch(sql`payslip.branch_id`, input.branchId)} and ${matchOptional(sql`month`, input.month)}
       order by month, branch.search_name, employee.search_name`;
-    return exportQuery(db, scope, PAYROLL_LAYOUT, query);
+    return exportQuery(services.database, scope, { cursorName: 'payroll', layout: PAYROLL_LAYOUT, query });
   },
 
-  exportStock({ db, scope, input }) {
+  exportStock({ services, scope, input }) {
     const query = sql`
       select branch.name as branch_name, stock.name, category, quantity, reserved, available, low_threshold, price_vnd
       from branch_stock stock join branches branch on branch.id = stock.branch_id
       where ${scope.matchBranch(sql`stock.branch_id`, input.branchId)} and ${IS_STOCK_LISTED}
       order by branch.search_name, stock.search_name`;
-    return exportQuery(db, scope, STOCK_LAYOUT, query);
+    return exportQuery(services.database, scope, { cursorName: 'stock', layout: STOCK_LAYOUT, query });
   },
 
-  exportCustomers({ db, scope, input }) {
+  exportCustomers({ db, services, scope, input }) {
     const query = sql`
       select customer.name, replace(customer.phone, '+84', '0') as phone, customer.birthday, customer.member_code,
         link.first_date, ${selectPointsBalance(sql`customer.id`, db.now)} as points
@@ -96,6 +80,10 @@ export const exportHandlers: Handlers<typeof exportsRoutes> = {
       join users customer on customer.id = link.customer_id
       where customer.deleted_at is null
       order by customer.search_name, customer.id`;
-    return exportQuery(db, scope, CUSTOMERS_LAYOUT, query);
+    return exportQuery(services.database, scope, {
+      cursorName: 'customers',
+      layout: CUSTOMERS_LAYOUT,
+      query,
+    });
   },
 };
