@@ -40,6 +40,15 @@ export interface BranchCalendar {
   therapists: TherapistCalendar[];
 }
 
+/** One date at a branch. The times are in minutes since the Unix epoch. */
+interface BranchDay {
+  midnight: number;
+  opening: number;
+  closing: number;
+  weekday: number;
+  therapists: TherapistCalendar[];
+}
+
 interface TherapistDay {
   id: string;
   bookingCount: number;
@@ -55,14 +64,22 @@ function isOverlapping(first: MinuteRange, second: MinuteRange): boolean {
   return first[0] < second[1] && second[0] < first[1];
 }
 
-/** Each therapist's working and busy time on `date`; empty when the branch is closed. */
-export function getTherapistDays(calendar: BranchCalendar, date: string): TherapistDay[] {
-  if (calendar.closures.some((closure) => closure.startDate <= date && date <= closure.endDate)) return [];
-
+function getBranchDay(calendar: BranchCalendar, date: string): BranchDay {
   const midnight = toEpochMinute(toInstant(date));
-  const opening = midnight + toMinuteOfDay(calendar.openTime);
-  const closing = midnight + toMinuteOfDay(calendar.closeTime);
-  const weekday = getWeekday(date);
+  const isClosed = calendar.closures.some((closure) => closure.startDate <= date && date <= closure.endDate);
+  return {
+    midnight,
+    opening: midnight + toMinuteOfDay(calendar.openTime),
+    closing: midnight + toMinuteOfDay(calendar.closeTime),
+    weekday: getWeekday(date),
+    therapists: isClosed ? [] : calendar.therapists.filter((therapist) => therapist.hireDate <= date),
+  };
+}
+
+function getTherapistDay(
+  { midnight, opening, closing, weekday }: BranchDay,
+  therapist: TherapistCalendar,
+): TherapistDay {
   const wholeDay: MinuteRange = [midnight, midnight + DAY_MINUTES];
   const isOnDate = (range: MinuteRange): boolean => isOverlapping(range, wholeDay);
   const clampToOpeningHours = (shift: Shift): MinuteRange => [
@@ -70,18 +87,20 @@ export function getTherapistDays(calendar: BranchCalendar, date: string): Therap
     Math.min(closing, midnight + toMinuteOfDay(shift.endTime)),
   ];
 
-  return calendar.therapists
-    .filter((therapist) => therapist.hireDate <= date)
-    .map((therapist) => {
-      const bookings = therapist.bookings.filter(isOnDate);
-      const shifts = therapist.shifts?.filter((shift) => shift.weekday === weekday);
-      return {
-        id: therapist.id,
-        bookingCount: bookings.length,
-        workingRanges: shifts?.map(clampToOpeningHours) ?? [[opening, closing]],
-        busyRanges: bookings.concat(therapist.absences.filter(isOnDate)),
-      };
-    });
+  const bookings = therapist.bookings.filter(isOnDate);
+  const shifts = therapist.shifts?.filter((shift) => shift.weekday === weekday);
+  return {
+    id: therapist.id,
+    bookingCount: bookings.length,
+    workingRanges: shifts?.map(clampToOpeningHours) ?? [[opening, closing]],
+    busyRanges: bookings.concat(therapist.absences.filter(isOnDate)),
+  };
+}
+
+/** Each therapist's working and busy time on `date`; empty when the branch is closed. */
+export function getTherapistDays(calendar: BranchCalendar, date: string): TherapistDay[] {
+  const branchDay = getBranchDay(calendar, date);
+  return branchDay.therapists.map((therapist) => getTherapistDay(branchDay, therapist));
 }
 
 /** The one availability rule behind listing, booking and moving. */
@@ -115,14 +134,20 @@ interface SlotSearch {
 
 /** Start times on the grid from opening time at which at least one therapist is free. */
 export function listFreeSlots(calendar: BranchCalendar, search: SlotSearch): Date[] {
-  const days = getTherapistDays(calendar, search.date);
-  const opening = toEpochMinute(toInstant(search.date, calendar.openTime));
-  const closing = toEpochMinute(toInstant(search.date, calendar.closeTime));
+  const branchDay = getBranchDay(calendar, search.date);
+  const { opening, closing, therapists } = branchDay;
+  // A therapist's day is worked out on first use, since a search with a limit seldom needs them all.
+  const days: TherapistDay[] = [];
+  const isAnyoneFree = (range: MinuteRange): boolean =>
+    therapists.some((therapist, index) =>
+      isTherapistFree((days[index] ??= getTherapistDay(branchDay, therapist)), range),
+    );
+
   const slots: Date[] = [];
   for (let start = opening; start < closing && slots.length !== search.limit; start += SLOT_STEP_MINUTES) {
     if (start * MINUTE_MS < search.earliestStart.getTime()) continue;
     const range: MinuteRange = [start, start + search.durationMin];
-    if (days.some((day) => isTherapistFree(day, range))) slots.push(new Date(start * MINUTE_MS));
+    if (isAnyoneFree(range)) slots.push(new Date(start * MINUTE_MS));
   }
   return slots;
 }

@@ -9,7 +9,7 @@ const LOCAL_OFFSET_MS = 7 * 60 * MINUTE_MS;
 export type Instant = Date | string | number;
 
 export function toEpochMs(instant: Instant): number {
-  return new Date(instant).getTime();
+  return typeof instant === 'string' ? Date.parse(instant) : instant.valueOf();
 }
 
 export function addMinutes(instant: Instant, minutes: number): Date {

@@ -26,10 +26,13 @@ export async function bookAppointment(
   if (customerId !== scope.userId) scope.requireBranch(branchId);
   const booker = input.customerId && scope.hasBranch(branchId) ? 'desk' : 'customer';
 
-  await lockActiveUser(tx, customerId);
+  const [, catalogPriceVnd] = await Promise.all([
+    lockActiveUser(tx, customerId),
+    getServicePrice(tx, serviceId, branchId),
+  ]);
   const priceVnd = courseId
     ? await claimCourseSession(tx, courseId, { ...input, customerId })
-    : await getServicePrice(tx, serviceId, branchId);
+    : catalogPriceVnd;
   const slot = await claimSlot(tx, { ...input, customerId, booker });
 
   const { id } = await tx.queryRow<{ id: string }>(sql`
@@ -38,9 +41,10 @@ export async function bookAppointment(
     values (${customerId}, ${branchId}, ${serviceId}, ${slot.therapistId}, ${!input.therapistId},
       ${slot.startAt}, ${slot.endAt}, 'pending', ${tx.now}, ${input.note || null}, ${priceVnd}, ${courseId}, ${tx.now})
     returning id`);
-  await linkCustomerToBranch(tx, customerId, branchId);
-
-  const appointment = await getAppointment(tx, id);
+  const [appointment] = await Promise.all([
+    getAppointment(tx, id),
+    linkCustomerToBranch(tx, customerId, branchId),
+  ]);
   await recordAppointmentEvent(tx, { type: 'pending', appointment, byUserId: scope.userId });
   return appointment;
 }
