@@ -1,9 +1,12 @@
+import { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { createFieldError } from '@/contract/api-error';
+import { LIMITS } from '@/contract/limits';
 import { idSchema, type Page, type PageInput } from '@/contract/schemas';
 import type { Db } from './queries';
 import { type Sql, sql, toColumn } from './sql';
 
+const COMMON_PAGE_SIZES = [5, 20, 50, LIMITS.pageSize];
 const ID_LENGTH = 36;
 const cursorSchema = z.object({ id: idSchema, sortValue: z.string() });
 
@@ -12,6 +15,11 @@ function decodeCursor(cursor: string): z.output<typeof cursorSchema> {
   const result = cursorSchema.safeParse({ id: text.slice(0, ID_LENGTH), sortValue: text.slice(ID_LENGTH) });
   if (!result.success) throw createFieldError('cursor', 'invalid');
   return result.data;
+}
+
+/** One row more than a page, as one of a few literals: with a parameter PostgreSQL plans every call anew. */
+function toRowLimit(pageSize: number): Sql {
+  return raw(String((COMMON_PAGE_SIZES.find((size) => size >= pageSize) ?? pageSize) + 1));
 }
 
 /**
@@ -30,7 +38,7 @@ export async function queryPage<Row extends { id: string }>(
     select * from (${query}) page
     where ${after ? sql`(${column}, id) ${comparison} (${after.sortValue}, ${after.id})` : sql`true`}
     order by ${column} ${direction}, id ${direction}
-    limit ${page.limit + 1}`);
+    limit ${toRowLimit(page.limit)}`);
 
   const items = rows.slice(0, page.limit);
   const lastItem = rows.length > page.limit ? items.at(-1) : undefined;

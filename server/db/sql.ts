@@ -29,6 +29,11 @@ export function matchOptional(column: Sql, value: unknown): Sql {
   return value === undefined || value === null ? sql`true` : sql`${column} = ${value}`;
 }
 
+/** `column = any(ids)`. The subquery hides the array's length, which would make PostgreSQL plan every call anew. */
+export function matchAnyId(column: Sql, ids: readonly string[]): Sql {
+  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
+}
+
 /** True when the folded `column` contains every word of `query`. `%` and `_` are ordinary characters. */
 export function matchSearch(column: Sql, query = ''): Sql {
   const patterns = splitSearchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);

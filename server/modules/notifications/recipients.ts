@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@/contract/routes/notifications';
 import type { Language } from '@/contract/schemas';
-import { type Sql, sql } from '@/server/db/sql';
+import { matchAnyId, type Sql, sql } from '@/server/db/sql';
 
 export interface Recipient {
   id: string;
@@ -20,5 +20,5 @@ export function selectRecipients(userIds: readonly string[], kind: NotificationK
   return sql`
     select u.id, u.language, s.email, case when s.sms_enabled is not false then u.phone end as phone
     from users u left join notification_settings s on s.user_id = u.id
-    where u.id = any(${userIds}) and u.deleted_at is null and ${isKindAllowed}`;
+    where ${matchAnyId(sql`u.id`, userIds)} and u.deleted_at is null and ${isKindAllowed}`;
 }

@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@/contract/routes/notifications';
 import type { Transaction } from '@/server/db/database';
-import { sql } from '@/server/db/sql';
+import { matchAnyId, sql } from '@/server/db/sql';
 import { type NotificationTexts, queueMessages } from './outgoing-messages';
 import { selectRecipients } from './recipients';
 
@@ -41,7 +41,7 @@ export async function sendNotification(tx: Transaction, notification: NewNotific
   const supersededRefId = keepsUnsentSms ? null : refId;
   tx.send(sql`
     with superseded as (
-      delete from outgoing_messages where user_id = any(${userIds}) and ref_id = ${supersededRefId} and channel = 'sms'
+      delete from outgoing_messages where ${matchAnyId(sql`user_id`, userIds)} and ref_id = (select ${supersededRefId}::uuid) and channel = 'sms'
     )
     insert into notifications (user_id, kind, ref_id, branch_id, subject_user_id, texts, created_at)
     select id, ${kind}, ${refId}, ${branchId}, ${subjectUserId}, ${JSON.stringify(texts)}, ${tx.now}
