@@ -84,10 +84,10 @@ create index on cash_closes (branch_id, date, id);
 
 alter table appointments add column bill_id uuid references bills;
 
--- A session of a course is prepaid. The index repeats the view's condition.
-create view unpaid_appointments as
-  select * from appointments
-  where status = 'completed' and bill_id is null and course_id is null and price_vnd > 0;
+-- A session of a course is prepaid. PostgreSQL inlines the function, and the index repeats its condition.
+create function is_unpaid(a appointments) returns boolean language sql immutable parallel safe
+  return a.status = 'completed' and a.bill_id is null and a.course_id is null and a.price_vnd > 0;
+create view unpaid_appointments as select * from appointments a where is_unpaid(a);
 create index appointments_unpaid on appointments (branch_id, start_at, id)
   where status = 'completed' and bill_id is null and course_id is null and price_vnd > 0;
 

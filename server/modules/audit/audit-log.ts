@@ -25,6 +25,6 @@ export async function recordAudit(tx: Transaction, record: AuditRecord): Promise
     after: JSON.stringify(record.after),
     at: tx.now,
   };
-  await tx.execute(sql`insert into audit_entries ${toInsertValues(row)}`);
+  tx.send(sql`insert into audit_entries ${toInsertValues(row)}`);
   tx.markStale(['audit'], record.branchId ? { branchId: record.branchId } : { allBranches: true });
 }

@@ -54,9 +54,7 @@ export async function updateItem<Kind extends ItemKind>(
     sql`select * from ${TABLES[kind]} where id = ${id} for no key update`,
   );
   const searchName = foldText(changes.name ?? previous.name);
-  await tx.execute(
-    sql`update ${TABLES[kind]} set ${toAssignments({ ...changes, searchName })} where id = ${id}`,
-  );
+  tx.send(sql`update ${TABLES[kind]} set ${toAssignments({ ...changes, searchName })} where id = ${id}`);
   return recordItemChange(tx, await getItem(tx, kind, id), previous.priceVnd, byUserId);
 }
 

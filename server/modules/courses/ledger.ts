@@ -64,14 +64,10 @@ export async function openCourses(
 }
 
 /** The one writer of an existing course's ledger, session counts and balance. The caller holds the customer's lock. */
-export async function postCourseEntry(
-  tx: Transaction,
-  course: CourseRecord,
-  entry: CourseEntry,
-): Promise<void> {
+export function postCourseEntry(tx: Transaction, course: CourseRecord, entry: CourseEntry): void {
   const { id: courseId, branchId, customerId } = course;
   const column = SESSION_COLUMNS[entry.type];
-  await tx.execute(sql`
+  tx.send(sql`
     with entry as (
       insert into course_entries ${toInsertValues({ ...entry, courseId, branchId, date: toLocalDate(tx.now) })})
     update courses

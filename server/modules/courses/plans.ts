@@ -70,9 +70,7 @@ export const coursePlanHandlers: Handlers<typeof coursePlanRoutes> = {
     );
     if (changes.serviceId) await getItem(tx, 'service', changes.serviceId);
     const searchName = foldText(changes.name ?? previous.name);
-    await tx.execute(
-      sql`update course_plans set ${toAssignments({ ...changes, searchName })} where id = ${id}`,
-    );
+    tx.send(sql`update course_plans set ${toAssignments({ ...changes, searchName })} where id = ${id}`);
     return finishPlanChange(tx, { id, previousPriceVnd: previous.priceVnd, byUserId: scope.userId });
   },
 };

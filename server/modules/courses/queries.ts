@@ -64,6 +64,6 @@ export async function lockCourse(tx: Transaction, id: string): Promise<CourseRec
   const { customerId } = await tx.queryRow<{ customerId: string }>(
     sql`select customer_id from courses where id = ${id}`,
   );
-  await lockUser(tx, customerId);
-  return getCourseRecord(tx, id);
+  const [, course] = await Promise.all([lockUser(tx, customerId), getCourseRecord(tx, id)]);
+  return course;
 }

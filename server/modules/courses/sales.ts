@@ -62,7 +62,7 @@ export async function refundUnusedSessions(
   if (course.expiresOn < toLocalDate(tx.now)) throw new ApiError('course_expired');
   const unbooked = getUnbookedPart(course);
   if (unbooked.sessions === 0) throw new ApiError('course_used_up');
-  await postCourseEntry(tx, course, {
+  postCourseEntry(tx, course, {
     type: 'refunded',
     sessionDelta: -unbooked.sessions,
     amountVnd: -unbooked.amountVnd,

@@ -30,8 +30,8 @@ function getConsent(db: Db, customerId: string): Promise<TreatmentConsent> {
   return db.queryRow(sql`select (select given_at from treatment_consents where customer_id = ${customerId})`);
 }
 
-async function recordConsent(tx: Transaction, customerId: string, byUserId: string): Promise<void> {
-  await tx.execute(sql`
+function recordConsent(tx: Transaction, customerId: string, byUserId: string): void {
+  tx.send(sql`
     insert into treatment_consents (customer_id, recorded_by_user_id, given_at)
     values (${customerId}, ${byUserId}, ${tx.now}) on conflict do nothing`);
   tx.markStale(['courses'], { userIds: [customerId] });
@@ -39,7 +39,7 @@ async function recordConsent(tx: Transaction, customerId: string, byUserId: stri
 
 /** Withdraws the customer's consent. The foreign key erases their notes with it. */
 export async function eraseTreatmentNotes(tx: Transaction, customerId: string): Promise<void> {
-  await tx.execute(sql`delete from treatment_consents where customer_id = ${customerId}`);
+  tx.send(sql`delete from treatment_consents where customer_id = ${customerId}`);
   const therapists = await tx.queryRows<{ id: string }>(sql`
     select distinct therapist_id as id from appointments where customer_id = ${customerId} and course_id is not null`);
   tx.markStale(['courses'], { userIds: [customerId, ...therapists.map((therapist) => therapist.id)] });
@@ -63,10 +63,10 @@ export const treatmentNoteHandlers: Handlers<typeof treatmentNoteRoutes> = {
     const { customerId, branchId, status } = await getCourseVisit(tx, input.id, matchOwnVisit(scope));
     if (status !== 'completed') throw new ApiError('invalid_transition');
     await lockActiveUser(tx, customerId);
-    if (input.recordsConsent) await recordConsent(tx, customerId, scope.userId);
+    if (input.recordsConsent) recordConsent(tx, customerId, scope.userId);
     if (!(await getConsent(tx, customerId)).givenAt) throw new ApiError('consent_required');
 
-    await tx.execute(sql`
+    tx.send(sql`
       insert into treatment_notes (appointment_id, customer_id, author_id, text, written_at)
       values (${input.id}, ${customerId}, ${scope.userId}, ${input.text}, ${tx.now})
       on conflict (appointment_id) do update set text = excluded.text, written_at = excluded.written_at`);
@@ -78,7 +78,7 @@ export const treatmentNoteHandlers: Handlers<typeof treatmentNoteRoutes> = {
 
   async setTreatmentConsent({ tx, scope: { userId }, input }) {
     await lockActiveUser(tx, userId);
-    if (input.isGiven) await recordConsent(tx, userId, userId);
+    if (input.isGiven) recordConsent(tx, userId, userId);
     else await eraseTreatmentNotes(tx, userId);
     return getConsent(tx, userId);
   },

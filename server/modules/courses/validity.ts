@@ -30,7 +30,7 @@ async function expireUnbookedSessions(tx: Transaction, courseId: string): Promis
   const course = await lockCourse(tx, courseId);
   const { sessions, amountVnd } = getUnbookedPart(course);
   if (course.expiresOn >= toLocalDate(tx.now) || sessions === 0) return;
-  await postCourseEntry(tx, course, {
+  postCourseEntry(tx, course, {
     type: 'expired',
     sessionDelta: -sessions,
     amountVnd: -amountVnd,
@@ -54,7 +54,7 @@ async function reinstateExpiredSessions(
     select coalesce(-sum(session_delta), 0) as session_delta, coalesce(-sum(amount_vnd), 0) as amount_vnd
     from course_entries where course_id = ${course.id} and type in ('expired', 'reinstated')`);
   if (expired.sessionDelta === 0) return 0;
-  await postCourseEntry(tx, course, { type: 'reinstated', ...expired, byUserId });
+  postCourseEntry(tx, course, { type: 'reinstated', ...expired, byUserId });
 
   const incomeEntries = await tx.queryRows<{ id: string; amountVnd: number }>(sql`
     select id, amount_vnd from finance_entries entry
@@ -87,7 +87,7 @@ export async function extendCourse(
   const reinstatedCount = await reinstateExpiredSessions(tx, course, byUserId);
   if (course.sessionsOpen + reinstatedCount === 0) throw new ApiError('course_used_up');
 
-  await tx.execute(sql`update courses set expires_on = ${expiresOn} where id = ${id}`);
+  tx.send(sql`update courses set expires_on = ${expiresOn} where id = ${id}`);
   await recordAudit(tx, {
     action: 'course_extended',
     byUserId,

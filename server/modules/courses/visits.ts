@@ -59,7 +59,7 @@ export async function consumeCourseSession(
   byUserId: string | null,
 ): Promise<void> {
   const course = await getCourseRecord(tx, courseId);
-  await postCourseEntry(tx, course, {
+  postCourseEntry(tx, course, {
     type: 'used',
     sessionDelta: -1,
     amountVnd: -appointment.priceVnd,
@@ -68,5 +68,5 @@ export async function consumeCourseSession(
     byUserId,
   });
   const dueDate = getNextVisitDueDate(toLocalDate(appointment.startAt), course.minGapDays);
-  await tx.execute(sql`update courses set next_visit_due_on = ${dueDate} where id = ${courseId}`);
+  tx.send(sql`update courses set next_visit_due_on = ${dueDate} where id = ${courseId}`);
 }

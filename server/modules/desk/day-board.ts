@@ -37,7 +37,7 @@ function getOpeningHours({ date, openTime, closeTime }: BranchDay): MinuteRange 
 
 function listBoardAppointments(db: Db, branchId: string, date: string): Promise<BoardAppointment[]> {
   return db.queryRows(sql`
-    select appointment.*, exists (select 1 from unpaid_appointments where id = appointment.id) as is_unpaid
+    select appointment.*, (select is_unpaid(a) from appointments a where a.id = appointment.id)
     from (
       ${SELECT_APPOINTMENTS}
       where a.branch_id = ${branchId} and a.status <> 'cancelled' and ${matchStartDates(date, date)}) appointment

@@ -27,8 +27,8 @@ export async function getManagedPost(db: Db, scope: Scope, id: string): Promise<
   return post;
 }
 
-async function insertReadMark(tx: Transaction, postId: string, userId: string): Promise<void> {
-  await tx.execute(
+function insertReadMark(tx: Transaction, postId: string, userId: string): void {
+  tx.send(
     sql`insert into news_reads ${toInsertValues({ postId, userId, readAt: tx.now })} on conflict do nothing`,
   );
 }
@@ -43,7 +43,7 @@ export async function publishPost(
 
   const { id } = await tx.queryRow<{ id: string }>(sql`
     insert into news_posts ${toInsertValues({ ...input, authorId: scope.userId, publishedAt: tx.now })} returning id`);
-  await insertReadMark(tx, id, scope.userId);
+  insertReadMark(tx, id, scope.userId);
 
   const audience = await tx.queryRows<{ userId: string }>(sql`
     select audience.user_id from news_posts p cross join lateral (${SELECT_AUDIENCE}) audience where p.id = ${id}`);
@@ -69,9 +69,7 @@ export async function editPost(
 
 export async function withdrawPost(tx: Transaction, scope: Scope, id: string): Promise<NewsPostDetail> {
   const post = await getManagedPost(tx, scope, id);
-  await tx.execute(
-    sql`update news_posts set withdrawn_at = ${tx.now} where id = ${id} and withdrawn_at is null`,
-  );
+  tx.send(sql`update news_posts set withdrawn_at = ${tx.now} where id = ${id} and withdrawn_at is null`);
   await deleteNewsNotifications(tx, id);
   markAudienceStale(tx, post.branchId);
   return getPost(tx, scope, id);
@@ -80,7 +78,7 @@ export async function withdrawPost(tx: Transaction, scope: Scope, id: string): P
 export async function markPostRead(tx: Transaction, scope: Scope, id: string): Promise<NewsPostDetail> {
   const post = await getPost(tx, scope, id);
   if (post.readAt) return post;
-  await insertReadMark(tx, id, scope.userId);
+  insertReadMark(tx, id, scope.userId);
   await markNewsNotificationRead(tx, id, scope.userId);
   tx.markStale(['news', 'notifications'], { userIds: [scope.userId] });
   tx.markStale(['news'], { userIds: [post.authorId] });

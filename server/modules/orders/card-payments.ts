@@ -58,29 +58,27 @@ export async function requestCheckoutUrl(
   );
   await database.runTransaction(async (tx) => {
     const order = await lockOrder(tx, payment.orderId);
-    await tx.execute(sql`update card_payments set checkout_url = ${checkoutUrl} where id = ${reference}`);
-    await tx.execute(
-      sql`update orders set pay_status = 'unpaid' where id = ${order.id} and pay_status = 'failed'`,
-    );
+    tx.send(sql`update card_payments set checkout_url = ${checkoutUrl} where id = ${reference}`);
+    tx.send(sql`update orders set pay_status = 'unpaid' where id = ${order.id} and pay_status = 'failed'`);
     markOrderStale(tx, order);
   });
   return checkoutUrl;
 }
 
 async function recordPaymentFailure(tx: Transaction, order: Order, reference: string): Promise<void> {
-  await tx.execute(sql`update card_payments set status = 'failed' where id = ${reference}`);
+  tx.send(sql`update card_payments set status = 'failed' where id = ${reference}`);
   if (!isAwaitingCardPayment(order)) return;
-  await tx.execute(sql`update orders set pay_status = 'failed' where id = ${order.id}`);
+  tx.send(sql`update orders set pay_status = 'failed' where id = ${order.id}`);
   await recordOrderEvent(tx, order, 'payment_failed', null);
 }
 
 async function recordPaymentSuccess(tx: Transaction, order: Order, reference: string): Promise<void> {
   if (!hasReceivedPayment(order.payStatus)) {
-    await tx.execute(sql`update orders set pay_status = 'paid' where id = ${order.id}`);
+    tx.send(sql`update orders set pay_status = 'paid' where id = ${order.id}`);
     await recordOrderEvent(tx, order, 'paid', null);
   }
   if (isAwaitingCardPayment(order)) {
-    await tx.execute(sql`update card_payments set status = 'paid' where id = ${reference}`);
+    tx.send(sql`update card_payments set status = 'paid' where id = ${reference}`);
     await notifyDeskOfOrder(tx, order);
   } else {
     await requestSurplusRefund(tx, order.id, reference);

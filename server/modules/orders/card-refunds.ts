@@ -19,8 +19,8 @@ interface PendingRefund {
 }
 
 /** Sets `refunded` on a cancelled or fully returned order once the provider owes nothing more. */
-export async function markRefundedIfSettled(tx: Transaction, orderId: string): Promise<void> {
-  await tx.execute(sql`
+export function markRefundedIfSettled(tx: Transaction, orderId: string): void {
+  tx.send(sql`
     update orders o set pay_status = 'refunded'
     where o.id = ${orderId} and o.pay_status = 'paid'
       and (o.status = 'cancelled' or not exists (select 1 from order_lines where order_id = o.id and refunded_qty < qty))
@@ -33,14 +33,14 @@ async function recordRefundSuccess(tx: Transaction, refund: PendingRefund): Prom
     update card_payments set status = 'refunded' where id = ${refund.reference} and status = 'refunding'`);
   if (updatedCount === 0) return;
 
-  await markRefundedIfSettled(tx, order.id);
+  markRefundedIfSettled(tx, order.id);
   await recordOrderEvent(tx, order, 'refunded', null);
   await notifyCustomer(tx, order, describeCardRefund(order, refund.amountVnd));
 }
 
 async function recordRefundFailure(tx: Transaction, refund: PendingRefund): Promise<void> {
   const order = await lockOrder(tx, refund.orderId);
-  await tx.execute(sql`
+  tx.send(sql`
     update card_payments set refund_failure_count = refund_failure_count + 1 where id = ${refund.reference}`);
   markOrderStale(tx, order);
 }
@@ -73,7 +73,7 @@ export const sendRefundsJob: Job<{ orderId: string }> = {
 
 /** Queues a refund of the payment that paid the order. Requires `order.canRefundToCard`. */
 export async function requestOrderRefund(tx: Transaction, orderId: string, amountVnd: number): Promise<void> {
-  await tx.execute(sql`
+  tx.send(sql`
     update card_payments set status = 'refunding', refund_vnd = ${amountVnd}
     where order_id = ${orderId} and status = 'paid'`);
   await enqueueJob(tx, sendRefundsJob, { orderId });
@@ -85,7 +85,7 @@ export async function requestSurplusRefund(
   orderId: string,
   reference: string,
 ): Promise<void> {
-  await tx.execute(
+  tx.send(
     sql`update card_payments set status = 'refunding', refund_vnd = amount_vnd where id = ${reference}`,
   );
   await enqueueJob(tx, sendRefundsJob, { orderId });

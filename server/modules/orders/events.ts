@@ -44,7 +44,7 @@ export async function recordOrderEvent(
   type: OrderEvent['type'],
   byUserId: string | null,
 ): Promise<void> {
-  await tx.execute(sql`
+  tx.send(sql`
     insert into order_events (order_id, type, by_user_id, at) values (${order.id}, ${type}, ${byUserId}, ${tx.now})`);
   markOrderStale(tx, order);
   if (order.isCounterSale || !isOrderMessage(type)) return;

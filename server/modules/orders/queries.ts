@@ -53,6 +53,6 @@ export async function lockOrder(tx: Transaction, id: string): Promise<Order> {
   const { customerId } = await tx.queryRow<{ customerId: string }>(
     sql`select customer_id from orders where id = ${id}`,
   );
-  await lockUser(tx, customerId);
-  return getOrder(tx, id);
+  const [, order] = await Promise.all([lockUser(tx, customerId), getOrder(tx, id)]);
+  return order;
 }

@@ -44,11 +44,11 @@ export async function refundOrderLines(
   assertRefundable(order, lines);
 
   const { amountVnd, points } = calculateRefund(order, lines);
-  await tx.execute(sql`
+  tx.send(sql`
     update order_lines line set refunded_qty = line.refunded_qty + requested.qty
     from ${toRequestedLinesTable(lines)}
     where line.order_id = ${orderId} and line.product_id = requested.product_id`);
-  await tx.execute(sql`
+  tx.send(sql`
     update orders set refunded_vnd = refunded_vnd + ${amountVnd}, restored_points = restored_points + ${points}
     where id = ${orderId}`);
 
@@ -59,7 +59,7 @@ export async function refundOrderLines(
 
   const isRefundedToCard = order.canRefundToCard && amountVnd > 0;
   if (isRefundedToCard) await requestOrderRefund(tx, orderId, amountVnd);
-  await markRefundedIfSettled(tx, orderId);
+  markRefundedIfSettled(tx, orderId);
   await recordOrderEvent(tx, order, 'returned', byUserId);
   return { amountVnd, isRefundedToCard };
 }

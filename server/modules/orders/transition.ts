@@ -34,7 +34,7 @@ export async function transitionOrder(
   if (current.status === status && refusal !== 'forbidden') return current;
   if (refusal) throw new ApiError(refusal);
 
-  await tx.execute(sql`
+  tx.send(sql`
     update orders set status = ${status} ${status === 'done' ? sql`, pay_status = 'paid', done_at = ${tx.now}` : empty}
     where id = ${current.id}`);
 

@@ -54,15 +54,15 @@ async function insertEntry(tx: Transaction, source: PointSource, delta: number):
   return entryId;
 }
 
-async function insertLots(tx: Transaction, entryIds: string[]): Promise<void> {
-  await tx.execute(sql`
+function insertLots(tx: Transaction, entryIds: string[]): void {
+  tx.send(sql`
     insert into point_lots (id, customer_id, remaining, expires_at)
     select id, customer_id, delta, ${getPointsExpiry(tx.now)} from point_entries where id = any(${entryIds})`);
 }
 
 async function addLot(tx: Transaction, source: PointSource, points: number): Promise<string> {
   const entryId = await insertEntry(tx, source, points);
-  await insertLots(tx, [entryId]);
+  insertLots(tx, [entryId]);
   return entryId;
 }
 
@@ -72,10 +72,7 @@ export async function addOpeningBalances(
   branchId: string,
   balances: readonly PointChange[],
 ): Promise<void> {
-  await insertLots(
-    tx,
-    await insertEntries(tx, { reason: 'adjust', branchId, isOpeningBalance: true }, balances),
-  );
+  insertLots(tx, await insertEntries(tx, { reason: 'adjust', branchId, isOpeningBalance: true }, balances));
 }
 
 export function selectHasOpeningBalance(customerId: Sql): Sql {
@@ -91,7 +88,7 @@ async function applyAllocations(
   const entryId = await insertEntry(tx, source, -sumBy(allocations, (allocation) => allocation.points));
   const lotIds = allocations.map((allocation) => allocation.lotId);
   const amounts = allocations.map((allocation) => allocation.points);
-  await tx.execute(sql`
+  tx.send(sql`
     with allocation as (
       insert into point_allocations (entry_id, lot_id, points)
       select ${entryId}, * from unnest(${lotIds}::uuid[], ${amounts}::bigint[])

@@ -85,6 +85,6 @@ export async function updatePromotion(
   const { id } = changes;
   const previous = await tx.queryRow<Promotion>(sql`${SELECT_PROMOTIONS} where id = ${id} for no key update`);
   await validatePromotion(tx, { ...previous, ...changes });
-  await tx.execute(sql`update promotions set ${toAssignments(changes)} where id = ${id}`);
+  tx.send(sql`update promotions set ${toAssignments(changes)} where id = ${id}`);
   return recordPromotionChange(tx, id, previous, byUserId);
 }

@@ -54,7 +54,7 @@ export const stockHandlers: Handlers<typeof stockRoutes> = {
 
   async updateStockLevel({ tx, scope, input }) {
     scope.requireBranch(input.branchId);
-    await setLowThreshold(tx, input);
+    setLowThreshold(tx, input);
     return getStockLevel(tx, input.branchId, input.productId);
   },
 

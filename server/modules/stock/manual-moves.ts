@@ -79,11 +79,11 @@ export async function transferStock(
   return sentMoves;
 }
 
-export async function setLowThreshold(
+export function setLowThreshold(
   tx: Transaction,
   { branchId, productId, lowThreshold }: { branchId: string; productId: string; lowThreshold: number },
-): Promise<void> {
-  await tx.execute(sql`
+): void {
+  tx.send(sql`
     insert into stock_levels (branch_id, product_id, low_threshold) values (${branchId}, ${productId}, ${lowThreshold})
     on conflict (branch_id, product_id) do update set low_threshold = excluded.low_threshold`);
   tx.markStale(['stock'], { branchId });

@@ -10,10 +10,12 @@ import { payBill } from './pay-bill';
 import { priceBill } from './price-bill';
 
 export const billHandlers: Handlers<typeof billRoutes> = {
-  async quoteBill({ tx, scope, input }) {
-    scope.requireBranch(input.branchId);
-    const bill = await priceBill(tx, input);
-    return { ...bill, lines: bill.lines.map(({ discountVnd, ...line }) => line) };
+  quoteBill: {
+    async handleManually({ db, scope, input }) {
+      scope.requireBranch(input.branchId);
+      const bill = await priceBill(db, input);
+      return { ...bill, lines: bill.lines.map(({ discountVnd, ...line }) => line) };
+    },
   },
 
   createBill({ tx, scope, input }) {
@@ -39,10 +41,8 @@ export const billHandlers: Handlers<typeof billRoutes> = {
   listUnpaidVisits({ db, scope, input }) {
     const query = sql`
       ${SELECT_APPOINTMENTS}
-      where a.id in (
-        select id from unpaid_appointments
-        where ${scope.matchBranch(sql`branch_id`, input.branchId)}
-          and ${matchOptional(sql`customer_id`, input.customerId)})`;
+      where is_unpaid(a) and ${scope.matchBranch(sql`a.branch_id`, input.branchId)}
+        and ${matchOptional(sql`a.customer_id`, input.customerId)}`;
     return queryPage<Appointment>(db, query, { ...input, sortBy: 'startAt', order: 'desc' });
   },
 };

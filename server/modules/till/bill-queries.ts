@@ -15,9 +15,9 @@ const SUMMARY_COLUMNS = sql`
 export const SELECT_BILL_SUMMARIES = sql`select ${SUMMARY_COLUMNS} from bills bill`;
 
 async function queryBill(db: Db, condition: Sql): Promise<Bill> {
-  const bill = await db.queryRow<Omit<Bill, 'refunds'>>(sql`
+  const { hasRefunds, ...bill } = await db.queryRow<Omit<Bill, 'refunds'> & { hasRefunds: boolean }>(sql`
     select ${SUMMARY_COLUMNS}, bill.order_id, bill.subtotal_vnd, bill.discount_vnd, bill.discount_reason,
-      bill.points_used, bill.change_vnd,
+      bill.points_used, bill.change_vnd, exists (select 1 from refunds where bill_id = bill.id) as has_refunds,
       (select address_text from branches where id = bill.branch_id) as branch_address,
       (select name from users where id = bill.by_user_id) as cashier_name,
       array(
@@ -28,6 +28,7 @@ async function queryBill(db: Db, condition: Sql): Promise<Bill> {
         select json_build_object('method', method, 'amountVnd', amount_vnd)
         from till_entries where bill_id = bill.id order by id) as payments
     from bills bill where ${condition}`);
+  if (!hasRefunds) return { ...bill, refunds: [] };
   const refunds = await db.queryRows<Refund>(
     sql`select ${REFUND_COLUMNS} from refunds where bill_id = ${bill.id} order by id`,
   );

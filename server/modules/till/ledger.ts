@@ -8,7 +8,7 @@ type NewTillEntry = { branchId: string; method: TenderMethod; amountVnd: number 
 );
 
 /** The one writer of the till's ledger. An `amountVnd` of 0 writes nothing. */
-export async function postTillEntry(tx: Transaction, entry: NewTillEntry): Promise<void> {
+export function postTillEntry(tx: Transaction, entry: NewTillEntry): void {
   if (entry.amountVnd === 0) return;
-  await tx.execute(sql`insert into till_entries ${toInsertValues({ ...entry, date: toLocalDate(tx.now) })}`);
+  tx.send(sql`insert into till_entries ${toInsertValues({ ...entry, date: toLocalDate(tx.now) })}`);
 }

@@ -123,9 +123,9 @@ export async function payBill(tx: Transaction, payment: BillPayment): Promise<Bi
   const billId = await insertBill(tx, payment, pricedBill, orderId);
   for (const [lineIndex, pricedLine] of pricedBill.lines.entries()) {
     const line = await settleLine(tx, payment, pricedLine);
-    await tx.execute(sql`insert into bill_lines ${toInsertValues({ billId, lineIndex, ...line })}`);
+    tx.send(sql`insert into bill_lines ${toInsertValues({ billId, lineIndex, ...line })}`);
   }
-  for (const tender of payment.payments) await postTillEntry(tx, { branchId, billId, ...tender });
+  for (const tender of payment.payments) postTillEntry(tx, { branchId, billId, ...tender });
   await linkAppointmentsToBill(tx, payment.appointmentIds, { id: billId, branchId, customerId });
   await linkCustomerToBranch(tx, customerId, branchId);
 

@@ -60,7 +60,7 @@ async function recordRefund(
   const refund = await tx.queryRow<Refund>(sql`
     insert into refunds ${toInsertValues({ ...source, ...payout, refundedAt: tx.now })}
     returning ${REFUND_COLUMNS}`);
-  if (method) await postTillEntry(tx, { branchId, method, amountVnd: -amountVnd, refundId: refund.id });
+  if (method) postTillEntry(tx, { branchId, method, amountVnd: -amountVnd, refundId: refund.id });
 
   await recordAudit(tx, {
     action: 'refund_issued',

@@ -27,7 +27,7 @@ export async function setBankAccount(
 ): Promise<BankAccount> {
   const branch = await getBranch(tx, branchId);
   const previousAccount = await findBankAccount(tx, branchId);
-  await tx.execute(sql`
+  tx.send(sql`
     insert into bank_accounts ${toInsertValues({ branchId, ...account })}
     on conflict (branch_id) do update set ${toAssignments(account)}`);
   await recordAudit(tx, {

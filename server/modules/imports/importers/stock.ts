@@ -50,7 +50,7 @@ export function createStockImporter(branchId: string, byUserId: string): Importe
     async applyChanges(tx, changes) {
       await postManualMoves(tx, 'stocktake', { branchId, byUserId }, changes);
       for (const { productId, lowThreshold } of changes) {
-        if (lowThreshold !== null) await setLowThreshold(tx, { branchId, productId, lowThreshold });
+        if (lowThreshold !== null) setLowThreshold(tx, { branchId, productId, lowThreshold });
       }
       await recordImportedRows(tx, branchId, changes);
     },
