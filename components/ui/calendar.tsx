@@ -1,7 +1,6 @@
-import { createContext, type ReactElement, useContext, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { Calendar as MonthGrid, type DateData } from 'react-native-calendars';
-import { formatDate } from '@/contract/rules/time';
+import { formatDate, getMonthBounds, getWeekday, listDates } from '@/contract/rules/time';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useNow';
 import { cn } from '@/lib/cn';
@@ -13,8 +12,6 @@ import { Text } from './text';
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const SELECTABLE_YEAR_COUNT = 90;
-const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
-const GRID_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 interface CalendarProps {
   /** The selected date, or the first of a range. */
@@ -25,15 +22,19 @@ interface CalendarProps {
   onDatePress(date: string): void;
 }
 
-// The library memoises its days, so they read the selection from context instead of props.
-const SelectionContext = createContext<(CalendarProps & { today: string }) | null>(null);
+/** The weeks of `month` from Monday to Sunday, with undefined for a day of another month. */
+function listWeeks(month: string): (string | undefined)[][] {
+  const { firstDate, lastDate } = getMonthBounds(month);
+  const dates = listDates(firstDate, lastDate);
+  const firstColumn = WEEKDAYS_FROM_MONDAY.indexOf(getWeekday(firstDate));
+  const weekCount = Math.ceil((firstColumn + dates.length) / 7);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    WEEKDAYS_FROM_MONDAY.map((_weekday, column) => dates[weekIndex * 7 + column - firstColumn]),
+  );
+}
 
-function CalendarDay({ date: day }: { date?: DateData }): ReactElement | null {
-  const selection = useContext(SelectionContext);
-  if (!selection || !day) return null;
-
-  const { startDate, endDate, minDate, maxDate, today, onDatePress } = selection;
-  const date = day.dateString;
+function CalendarDay(props: CalendarProps & { date: string; today: string }): ReactElement {
+  const { date, startDate, endDate, minDate, maxDate, today, onDatePress } = props;
   const isEndpoint = date === startDate || date === endDate;
   const isInRange = Boolean(startDate && endDate && startDate < date && date < endDate);
   const isDisabled = Boolean((minDate && date < minDate) || (maxDate && date > maxDate));
@@ -56,7 +57,7 @@ function CalendarDay({ date: day }: { date?: DateData }): ReactElement | null {
         tone={date === today && !isEndpoint ? 'link' : 'main'}
         maxFontSizeMultiplier={1.4}
       >
-        {day.day}
+        {Number(date.slice(8))}
       </Text>
     </Pressable>
   );
@@ -112,18 +113,16 @@ export function Calendar(props: CalendarProps): ReactElement {
         maxMonth={maxDate?.slice(0, 7)}
         onTitlePress={minDate ? undefined : yearList.open}
       />
-      <SelectionContext value={{ ...props, today }}>
-        <MonthGrid
-          key={month}
-          initialDate={`${month}-01`}
-          firstDay={1}
-          hideExtraDays
-          customHeader={WeekdayHeader}
-          dayComponent={CalendarDay}
-          theme={GRID_THEME}
-          style={GRID_STYLE}
-        />
-      </SelectionContext>
+      <WeekdayHeader />
+      {listWeeks(month).map((week, weekIndex) => (
+        <View key={weekIndex} className="my-px flex-row">
+          {week.map((date, column) => (
+            <View key={column} className="flex-1">
+              {date ? <CalendarDay {...props} date={date} today={today} /> : null}
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
