@@ -1,4 +1,8 @@
 import '@/global.css';
+// Modules load at their first use, but a persisted store must be restored before a screen reads it.
+import '@/stores/useBranchStore';
+import '@/stores/useCartStore';
+import '@/stores/usePayMaskStore';
 import { ToastPosition, Toasts } from '@backpackapp-io/react-native-toast';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';

@@ -1,4 +1,4 @@
-import { focusManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { type RefObject, useEffect, useRef, useSyncExternalStore } from 'react';
 import { LONG_POLL_TIMEOUT_MS } from '@/contract/routes/live';
 import { callApi } from '@/lib/api/client';
@@ -48,17 +48,19 @@ async function pollChanges(
 /** Keeps every query in step with the server while the app is online and in front. */
 export function useLiveUpdates(): void {
   const queryClient = useQueryClient();
+  // The first request evaluates the route table, which the first screen of saved data need not wait for.
+  const isRestoring = useIsRestoring();
   const isOnline = useIsOnline();
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const watchedBranchId = useBranchStore((state) => state.watchedBranchId) ?? undefined;
   const cursor = useRef<string>(undefined);
 
   useEffect(() => {
-    if (!isOnline || !isInFront) return;
+    if (isRestoring || !isOnline || !isInFront) return;
     const controller = new AbortController();
     void pollChanges(queryClient, cursor, watchedBranchId, controller.signal);
     return () => controller.abort();
-  }, [queryClient, isOnline, isInFront, watchedBranchId]);
+  }, [queryClient, isRestoring, isOnline, isInFront, watchedBranchId]);
 }
 
 /** Adds a branch's slots and stock to a customer's live updates while the component is mounted. */
