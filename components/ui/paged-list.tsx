@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { cn } from '@/lib/cn';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { getVisibleData, QueryFallback, type QueryState } from './query-view';
+
+const INITIAL_GRID_ROW_COUNT = 3;
 
 interface PagedListProps<Item> {
   /** From `createPagedHook` or `createFullListHook`. */
@@ -18,15 +20,24 @@ interface PagedListProps<Item> {
   columnCount?: number;
 }
 
-function GroupedRow({
-  isFirst,
-  isLast,
-  children,
-}: {
-  isFirst: boolean;
+interface CellProps<Item> extends Required<
+  Pick<PagedListProps<Item>, 'renderItem' | 'layout' | 'columnCount'>
+> {
+  item: Item;
+  index: number;
   isLast: boolean;
-  children: ReactNode;
-}): ReactElement {
+}
+
+function Cell<Item>({ item, index, isLast, renderItem, layout, columnCount }: CellProps<Item>): ReactElement {
+  const isFirst = index === 0;
+  const isGrid = columnCount > 1;
+  if (layout === 'cards' || isGrid) {
+    return (
+      <View className={cn('pb-3', isGrid && 'px-1.5')} style={{ width: `${100 / columnCount}%` }}>
+        {renderItem(item, index)}
+      </View>
+    );
+  }
   return (
     <View
       className={cn(
@@ -35,10 +46,13 @@ function GroupedRow({
         isLast && 'rounded-b-2xl border-b pb-1',
       )}
     >
-      <View className={cn(!isFirst && 'border-t border-divider')}>{children}</View>
+      <View className={cn(!isFirst && 'border-t border-divider')}>{renderItem(item, index)}</View>
     </View>
   );
 }
+
+// Scrolling renders only the cells that it mounts. `memo` drops the type parameter, hence the cast.
+const MemoizedCell = memo(Cell) as typeof Cell;
 
 /** The one long list: virtualised, paged on scroll, with pull to refresh. Its `Screen` has `isScrollable={false}`. */
 export function PagedList<Item extends { id: string }>({
@@ -53,28 +67,22 @@ export function PagedList<Item extends { id: string }>({
   const items = getVisibleData(query);
   const isGrid = columnCount > 1;
 
-  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
-    if (layout === 'rows' && !isGrid) {
-      return (
-        <GroupedRow isFirst={index === 0} isLast={item === items?.at(-1)}>
-          {renderItem(item, index)}
-        </GroupedRow>
-      );
-    }
-    return (
-      <View className={cn('pb-3', isGrid && 'px-1.5')} style={{ width: `${100 / columnCount}%` }}>
-        {renderItem(item, index)}
-      </View>
-    );
-  }
-
   return (
     <FlatList
       // FlatList cannot change its column count while mounted.
       key={columnCount}
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={renderCell}
+      renderItem={({ item, index }) => (
+        <MemoizedCell
+          item={item}
+          index={index}
+          isLast={item === items?.at(-1)}
+          renderItem={renderItem}
+          layout={layout}
+          columnCount={columnCount}
+        />
+      )}
       numColumns={columnCount}
       columnWrapperStyle={isGrid ? { marginHorizontal: -6 } : undefined}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
@@ -84,6 +92,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => query.hasNextPage && void query.fetchNextPage?.()}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      initialNumToRender={isGrid ? INITIAL_GRID_ROW_COUNT : undefined}
       windowSize={7}
       tabIndex={0}
     />

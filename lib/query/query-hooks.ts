@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { LIMITS } from '@/contract/limits';
 import type { RouteInput, RouteName, RouteOutput } from '@/contract/routes';
-import type { Page } from '@/contract/schemas';
+import type { Page, PageInput } from '@/contract/schemas';
 import type { Topic } from '@/contract/topics';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { callApi } from '@/lib/api/client';
@@ -59,7 +59,7 @@ function useCommonOptions<Input>(
 function fetchPage<Name extends ListRouteName>(
   name: Name,
   input: RouteInput<Name>,
-  page: { cursor?: string; limit?: number },
+  page: Partial<PageInput>,
   signal: AbortSignal,
 ): Promise<Page<ListItem<Name>>> {
   return callApi(name, { ...input, ...page }, { signal }) as Promise<Page<ListItem<Name>>>;
@@ -78,6 +78,11 @@ export function createQueryHook<Name extends RouteName>(
   };
 }
 
+/** Pages after the first are as large as allowed, because a refetch requests every loaded page again, in sequence. */
+function getPageInput(cursor: string | undefined): Partial<PageInput> {
+  return cursor ? { cursor, limit: LIMITS.pageSize } : {};
+}
+
 function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
 }
@@ -93,7 +98,7 @@ export function createPagedHook<Name extends ListRouteName>(
       queryFn:
         input === null
           ? skipToken
-          : ({ pageParam, signal }) => fetchPage(name, input, { cursor: pageParam }, signal),
+          : ({ pageParam, signal }) => fetchPage(name, input, getPageInput(pageParam), signal),
       initialPageParam: undefined,
       getNextPageParam: (page) => page.nextCursor,
       select: flattenPages,
