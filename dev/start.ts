@@ -48,9 +48,13 @@ function printInstructions(): void {
   const logins = Object.entries(TEST_LOGINS).map(
     ([role, { phone, name }]) => `  ${phone}  ${role.padEnd(12)}  ${name}`,
   );
+  const phoneHint = isOpenToPhones
+    ? `enter http://${getPublicHost()}:${APP_PORT} in the development build`
+    : 'run npm run dev -- --lan';
   console.log(`
 Senlam app:  http://localhost:${APP_PORT}
 API:         http://localhost:${API_PORT}
+Phone:       ${phoneHint}
 
 Test logins (any other mobile number signs up as a new customer):
 ${logins.join('\n')}

@@ -44,7 +44,7 @@ export function InvestorScreen(): ReactElement {
           {!branchId && branches.length > 1 && <BranchComparisonSection scope={scope} month={month} />}
           <InvestorStatementsSection />
           <StockSummarySection scope={scope} />
-          <CourseTotalsCard branchId={branchId} month={month} />
+          <CourseTotalsCard {...scope} month={month} />
         </>
       </Columns>
     </TabScreen>

@@ -46,7 +46,12 @@ export function BranchCoursesScreen({ navigation, route }: ScreenProps<'BranchCo
               maxMonth={currentMonth}
               onChange={(value) => navigation.setParams({ month: value })}
             />
-            <CourseFigures branchId={branchId} month={month} layout={isWide ? 'cards' : 'rows'} />
+            <CourseFigures
+              heldAs="manager"
+              branchId={branchId}
+              month={month}
+              layout={isWide ? 'cards' : 'rows'}
+            />
             <SegmentedTabs
               options={FILTERS.map((value) => ({ value, label: t(`courses.filters.${value}`) }))}
               value={filter}

@@ -33,6 +33,7 @@ export function DateStrip({ days, selectedDate, onSelect }: DateStripProps): Rea
     <ScrollView
       ref={scrollRef}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ gap: DAY_GAP }}
     >

@@ -17,6 +17,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
 import { ACCESS } from '@/contract/access';
+import type { RouteInput } from '@/contract/routes';
 import type { CourseTotals } from '@/contract/routes/courses';
 import { formatVnd } from '@/contract/rules/money';
 import { useCourseTotals } from '@/hooks/queries/courses';
@@ -36,11 +37,7 @@ interface Figure {
   tone?: Tone;
 }
 
-interface CourseTotalsProps {
-  /** All of the user's branches when omitted. */
-  branchId?: string;
-  month: string;
-}
+type CourseTotalsProps = RouteInput<'getCourseTotals'>;
 
 function listFigures(t: TFunction, totals: CourseTotals): Figure[] {
   return [
@@ -61,13 +58,12 @@ function listFigures(t: TFunction, totals: CourseTotals): Figure[] {
 
 /** The month's figures as rows of one card, or as a row of KPI cards where there is the width. */
 export function CourseFigures({
-  branchId,
-  month,
   layout,
+  ...input
 }: CourseTotalsProps & { layout: 'rows' | 'cards' }): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryView query={useCourseTotals({ branchId, month })}>
+    <QueryView query={useCourseTotals(input)}>
       {(totals) =>
         layout === 'cards' ? (
           <KpiGrid>
@@ -88,7 +84,7 @@ export function CourseFigures({
 }
 
 /** Courses sold, used and still owed, to stand beside a month's profit. */
-export function CourseTotalsCard({ branchId, month }: CourseTotalsProps): ReactElement {
+export function CourseTotalsCard({ branchId, month, heldAs }: CourseTotalsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasAccess } = useAccess();
@@ -98,7 +94,7 @@ export function CourseTotalsCard({ branchId, month }: CourseTotalsProps): ReactE
   };
   return (
     <Section title={t('courses.title')} action={hasAccess(ACCESS.manager, branchId) ? listAction : undefined}>
-      <CourseFigures branchId={branchId} month={month} layout="rows" />
+      <CourseFigures branchId={branchId} month={month} heldAs={heldAs} layout="rows" />
       <Text variant="small">{t('courses.totals.hint')}</Text>
     </Section>
   );

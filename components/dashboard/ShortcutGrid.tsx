@@ -20,6 +20,7 @@ import { Card } from '@/components/ui/card';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/cn';
 
 const SHORTCUT_ICONS = {
   FrontDesk: ScanLine,
@@ -42,12 +43,17 @@ type ShortcutScreen = keyof typeof SHORTCUT_ICONS;
 
 interface ShortcutGridProps {
   screens: readonly ShortcutScreen[];
+  columnCount?: 3 | 4;
   /** How many records await action on a screen. */
   badgeCounts?: Partial<Record<ShortcutScreen, number>>;
 }
 
-/** Tiles, four to a row, that each open a screen. */
-export function ShortcutGrid({ screens, badgeCounts = {} }: ShortcutGridProps): ReactElement {
+/** Tiles that each open a screen. */
+export function ShortcutGrid({
+  screens,
+  columnCount = 4,
+  badgeCounts = {},
+}: ShortcutGridProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -57,7 +63,7 @@ export function ShortcutGrid({ screens, badgeCounts = {} }: ShortcutGridProps): 
           key={screen}
           role="button"
           onPress={() => navigation.navigate(screen)}
-          className="w-1/4 p-1 active:opacity-70"
+          className={cn('p-1 active:opacity-70', columnCount === 3 ? 'w-1/3' : 'w-1/4')}
         >
           <Card className="grow items-center gap-2 px-0.5 py-3.5">
             <Icon icon={SHORTCUT_ICONS[screen]} color="link" size={24} />

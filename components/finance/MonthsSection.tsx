@@ -39,7 +39,7 @@ export function MonthsSection({ month, onMonthChange }: MonthsSectionProps): Rea
         <>
           {!branchId && branches.length > 1 && <BranchComparisonSection scope={scope} month={month} />}
           <TopSellersSection branchId={branchId} month={month} />
-          <CourseTotalsCard branchId={branchId} month={month} />
+          <CourseTotalsCard {...scope} month={month} />
         </>
       </Columns>
     </ScrollBody>

@@ -24,7 +24,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     <View
       role="navigation"
       className="border-t border-divider bg-card"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View role="tablist" className="flex-row">
         {tabs.map((tab) => (

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { Pill } from '@/components/ui/pill';
 import { RemoteImage } from '@/components/ui/remote-image';
 import { Text } from '@/components/ui/text';
 import type { Product } from '@/contract/routes/catalog';
@@ -9,6 +11,7 @@ import { AddToCartButton } from './AddToCartButton';
 import { ProductPrice } from './ProductPrice';
 
 export function ProductCard({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card className="grow gap-0 overflow-hidden p-0">
@@ -24,6 +27,11 @@ export function ProductCard({ product }: { product: Product }): ReactElement {
           </Text>
           <ProductPrice product={product} />
         </View>
+        {product.leading && (
+          <View className="absolute left-2 top-2 rounded-full bg-page">
+            <Pill label={t('shop.featured')} tone="link" />
+          </View>
+        )}
       </Pressable>
       <View className="px-3 pb-3">
         <AddToCartButton product={product} variant="outline" />

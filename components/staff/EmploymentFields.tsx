@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '@/components/ui/chip-field';
@@ -9,7 +9,7 @@ import type { Employment } from '@/contract/routes/employees';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
 
 /** The fields that hiring and editing share. It needs a `FormProvider` above it. */
-export function EmploymentFields(): ReactElement {
+export function EmploymentFields({ afterSalary }: { afterSalary?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<Employment>();
   const { branches } = useSelectedBranch();
@@ -43,6 +43,7 @@ export function EmploymentFields(): ReactElement {
           label={t('staff.fields.baseSalary')}
           hint={t('staff.fields.baseSalaryHint')}
         />
+        {afterSalary}
         <NumberField
           control={control}
           name="serviceCommissionPct"

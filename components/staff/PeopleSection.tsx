@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ShortcutGrid } from '@/components/dashboard/ShortcutGrid';
 import { HandoverBanner } from '@/components/rota/HandoverBanner';
 import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/button';
@@ -21,7 +22,6 @@ import { useSearchText } from '@/hooks/useSearchText';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
 import { formatPersonName, joinDetails } from '@/lib/format';
 import { EmployeeSection } from './EmployeeSection';
-import { StaffShortcutsRow } from './StaffShortcutsRow';
 
 const STATUSES = ['current', 'former'] as const;
 
@@ -59,7 +59,7 @@ export function PeopleSection({ branchId }: { branchId: string | undefined }): R
   const header = (
     <>
       <HandoverBanner branchId={branchId} />
-      <StaffShortcutsRow />
+      <ShortcutGrid screens={['Rota', 'Closures', 'Holidays']} columnCount={3} />
       <View className="flex-row items-center gap-2">
         <SearchInput label={t('staff.search')} {...search.inputProps} className="flex-1" />
         <IconButton icon={UserPlus} {...addAction} className="h-12 w-12 bg-primary" />

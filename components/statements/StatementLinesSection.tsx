@@ -90,6 +90,7 @@ export function StatementLinesSection({
             ))}
         </RowGroup>
       ))}
+      {figures.payrollVnd === null && <Text variant="small">{t('statements.expensesCombined')}</Text>}
       <RowGroup>
         <StatementLineRow
           label={t('statements.coursesOwed')}

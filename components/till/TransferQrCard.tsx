@@ -26,6 +26,7 @@ export function TransferQrCard({
           <Card className="gap-2 bg-page p-3">
             <View className="flex-row items-center gap-3">
               <View
+                accessible
                 role="img"
                 aria-label={t('till.bank.qrLabel', { amountVnd })}
                 className="rounded-xl bg-main p-3"

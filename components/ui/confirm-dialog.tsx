@@ -1,7 +1,7 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
 import { Text } from './text';
@@ -32,12 +32,18 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const confirmProps = { label: confirmLabel, variant, onPress: onConfirm };
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     // Positioned out of the flow, so that mounting it adds no gap to its parent.
     <AlertDialog.Root open onOpenChange={(isOpen) => !isOpen && onClose()} style={{ position: 'absolute' }}>
       <AlertDialog.Portal>
-        <AlertDialog.Overlay style={StyleSheet.absoluteFill}>
-          <View className="flex-1 justify-center bg-scrim/60 p-6">
+        <AlertDialog.Overlay accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+          <ScrollView
+            className="bg-scrim/60"
+            contentContainerClassName="grow justify-center px-6 py-14"
+            keyboardShouldPersistTaps="handled"
+          >
             <AlertDialog.Content>
               <Card className="w-full max-w-sm self-center p-5">
                 <AlertDialog.Title>
@@ -54,7 +60,7 @@ export function ConfirmDialog({
                 <Button variant="outline" label={cancelLabel ?? t('common.goBack')} onPress={onClose} />
               </Card>
             </AlertDialog.Content>
-          </View>
+          </ScrollView>
         </AlertDialog.Overlay>
       </AlertDialog.Portal>
     </AlertDialog.Root>

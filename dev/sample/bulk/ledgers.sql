@@ -49,6 +49,11 @@ select id, customer_id, case when expiry_entry_id is null then points else 0 end
 insert into point_allocations (entry_id, lot_id, points)
 select expiry_entry_id, id, points from lots where expiry_entry_id is not null;
 
+-- Spares the first sweep hundreds of reminders to made-up people.
+insert into sent_reminders (type, ref_id, target_at)
+select distinct 'points_expiry', customer_id, date_trunc('day', expires_at, 'Asia/Ho_Chi_Minh')
+from lots where expires_at between now and now + interval '2 months';
+
 -- A small sample gives the planner enough for the API calls that follow.
 set default_statistics_target = 5;
 analyze;

@@ -8,6 +8,7 @@ export default {
   noProductsHint: 'Please check back soon.',
   clearFilters: 'Show all products',
   product: 'Product',
+  featured: 'Featured',
   notForSale: 'This product is no longer sold.',
   earnsPoints: 'Earns {{count, grouped}} points',
   earnsPoints_one: 'Earns {{count}} point',

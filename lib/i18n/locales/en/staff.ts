@@ -23,6 +23,8 @@ export default {
     hireDate: 'First day',
     baseSalary: 'Base salary',
     baseSalaryHint: 'For a full month.',
+    effectiveDate: 'Applies from',
+    effectiveDateHint: 'Earlier days are paid on the previous terms.',
     serviceCommission: 'Service commission',
     productCommission: 'Product commission',
     annualLeaveDays: 'Days of annual leave',

@@ -9,6 +9,7 @@ export default {
 
   totals: { income: 'Income', expense: 'Expenses' },
   royaltyAt: 'Royalty {{percent, decimal}}%',
+  expensesCombined: 'Expenses are combined to keep one person’s pay private.',
   coursesOwed: 'Courses still owed',
   coursePayable: 'Owed to other branches',
   courseReceivable: 'Owed by other branches',

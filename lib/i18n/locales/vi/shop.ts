@@ -10,6 +10,7 @@ export default {
   noProductsHint: 'Mời bạn ghé lại sau nhé.',
   clearFilters: 'Xem tất cả sản phẩm',
   product: 'Sản phẩm',
+  featured: 'Nổi bật',
   notForSale: 'Sản phẩm này đã ngừng bán.',
   earnsPoints: 'Tích {{count, grouped}} điểm',
   earnsPointsHint: 'Cộng khi đơn hàng hoàn tất',

@@ -26,6 +26,8 @@ export default {
     hireDate: 'Ngày vào làm',
     baseSalary: 'Lương cơ bản',
     baseSalaryHint: 'Tính cho một tháng đủ công.',
+    effectiveDate: 'Áp dụng từ ngày',
+    effectiveDateHint: 'Những ngày trước đó vẫn tính theo lương và chi nhánh cũ.',
     serviceCommission: 'Hoa hồng dịch vụ',
     productCommission: 'Hoa hồng sản phẩm',
     annualLeaveDays: 'Số ngày phép năm',

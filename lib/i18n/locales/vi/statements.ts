@@ -11,6 +11,7 @@ export default {
 
   totals: { income: 'Tổng thu', expense: 'Tổng chi' },
   royaltyAt: 'Nhượng quyền {{percent, decimal}}%',
+  expensesCombined: 'Các khoản chi được gộp lại để giữ kín lương của từng người.',
   coursesOwed: 'Liệu trình còn nợ khách',
   coursePayable: 'Phải trả chi nhánh khác',
   courseReceivable: 'Phải thu chi nhánh khác',
