@@ -63,7 +63,11 @@ export const customersRoutes = {
     summary:
       "Search the branch's customers by name or phone ending; an exact phone or member code finds anyone",
     access: ACCESS.desk,
-    input: pageInputSchema.extend({ q: searchSchema.optional(), branchId: idSchema.optional() }),
+    input: pageInputSchema.extend({
+      limit: pageInputSchema.shape.limit.unwrap().default(20),
+      q: searchSchema.optional(),
+      branchId: idSchema.optional(),
+    }),
     output: createPageSchema(customerSchema),
   },
   createCustomer: {

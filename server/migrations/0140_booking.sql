@@ -52,6 +52,7 @@ create table appointments (
 create index appointments_availability on appointments (therapist_id, start_at) include (end_at)
   where status <> 'cancelled';
 create index on appointments (branch_id, start_at, id);
+create index on appointments (start_at, id);
 create index on appointments (customer_id, start_at);
 create index appointments_to_hand_over on appointments (branch_id, start_at, id) where needs_handover;
 create index appointments_to_confirm on appointments (status_changed_at) where status = 'pending';

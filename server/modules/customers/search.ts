@@ -24,12 +24,14 @@ function matchPhoneEnding(query: string): Sql {
   return sql`reverse(u.phone) collate "C" >= ${reversedDigits} and reverse(u.phone) collate "C" < ${`${reversedDigits}:`}`;
 }
 
+export function isOneBranchSearch(scope: Scope, namedBranchId?: string): boolean {
+  return namedBranchId !== undefined || (scope.branchIds !== 'all' && scope.branchIds.length === 1);
+}
+
 function selectListedCustomers(db: Db, scope: Scope, query: string, namedBranchId?: string): Sql {
   const columns = sql`${selectCustomerColumns(db.now)}, true as is_listed`;
   const isPhoneFragment = PHONE_FRAGMENT.test(query);
-  const isOneBranch =
-    namedBranchId !== undefined || (scope.branchIds !== 'all' && scope.branchIds.length === 1);
-  if (isOneBranch && !isPhoneFragment) {
+  if (isOneBranchSearch(scope, namedBranchId) && !isPhoneFragment) {
     return sql`
       select link.customer_id as id, link.search_name, ${columns}
       from branch_customers link join users u on u.id = link.customer_id
