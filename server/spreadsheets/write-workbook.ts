@@ -1,12 +1,12 @@
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { XLSX_CONTENT_TYPE } from '@/contract/routes/exports';
 import type { BinaryOutput, Language } from '@/contract/schemas';
 import type { Cell } from './sheet';
 
 const HEADING_PADDING = 3;
-const ROWS_PER_EVENT_LOOP_TURN = 50;
+const ROWS_PER_PAUSE = 100;
+const PAUSE_MS = 2;
 
 // The text format `@` keeps a value such as `=1+1` from becoming a formula, even when the cell is edited.
 const COLUMN_STYLES = {
@@ -53,8 +53,8 @@ export async function writeWorkbook(
   const title = layout.title[language];
   const columns = Object.entries(layout.columns);
 
-  const stream = new PassThrough();
-  const bytes = buffer(stream);
+  const chunks: Buffer[] = [];
+  const stream = new PassThrough().on('data', (chunk: Buffer) => chunks.push(chunk));
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
   const sheet = workbook.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
   sheet.columns = columns.map(([, column]) => {
@@ -68,10 +68,14 @@ export async function writeWorkbook(
     const row = sheet.addRow(
       columns.map(([field, column]) => toCell(record[field] ?? null, column, language)),
     );
+    // The writer caches a style by object identity, and would otherwise serialise each cell's own copy.
+    row.eachCell({ includeEmpty: true }, (cell, columnNumber) => {
+      cell.style = sheet.getColumn(columnNumber).style;
+    });
     row.commit();
-    // Lets other requests and the compression run.
-    if (row.number % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    // The writer has no backpressure. The pause lets the compression keep up, and other requests run.
+    if (row.number % ROWS_PER_PAUSE === 0) await setTimeout(PAUSE_MS);
   }
   await workbook.commit();
-  return { bytes: await bytes, contentType: XLSX_CONTENT_TYPE, fileName: `${title}.xlsx` };
+  return { bytes: Buffer.concat(chunks), contentType: XLSX_CONTENT_TYPE, fileName: `${title}.xlsx` };
 }

@@ -28,7 +28,7 @@ async function* fetchRecords(
   const cursor = toColumn(cursorName);
   await tx.execute(sql`declare ${cursor} no scroll cursor for ${query}`);
   while (true) {
-    const records = await tx.queryRows<WorkbookRecord>(sql`fetch 1000 from ${cursor}`);
+    const records = await tx.queryRows<WorkbookRecord>(sql`fetch 200 from ${cursor}`);
     if (records.length === 0) return;
     yield* records;
   }
