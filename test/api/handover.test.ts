@@ -229,3 +229,11 @@ test('a new therapist takes only one of two flagged appointments at the same tim
   await spa.hireEmployee();
   expect(await listHandoverIds()).toHaveLength(1);
 });
+
+test('a shorter service list flags only the appointments of the services taken off', async () => {
+  const keptService = await spa.createService();
+  await bookTherapist(spa.therapist, { serviceId: keptService.id });
+  const { id } = await bookTherapist(spa.therapist, { time: '14:00' });
+  await updateRota({ serviceIds: [keptService.id] });
+  expect(await listHandoverIds()).toEqual([id]);
+});

@@ -2,7 +2,14 @@ import type { Appointment } from '@/contract/routes/appointments';
 import { findFreeTherapistIds, type MinuteRange, toEpochMinute } from '@/contract/rules/slots';
 import { toLocalDate } from '@/contract/rules/time';
 import type { Db } from '@/server/db/database';
-import { loadCalendar, type ServiceCalendar } from './calendar';
+import { sql } from '@/server/db/sql';
+import { fromTherapists, loadCalendar, type ServiceCalendar } from './calendar';
+
+/** Services that the same therapists perform, and so share a calendar. */
+interface ServiceGroup {
+  serviceIds: [string, ...string[]];
+  calendar: ServiceCalendar;
+}
 
 function toMinuteRange({ startAt, endAt }: Appointment): MinuteRange {
   return [toEpochMinute(startAt), toEpochMinute(endAt)];
@@ -25,14 +32,16 @@ function moveBooking(
 
 /** Decides in memory who can serve each of a branch's appointments. */
 class SubstituteFinder {
-  constructor(private readonly calendarsByServiceId: Map<string, ServiceCalendar>) {}
+  constructor(private readonly groups: ServiceGroup[]) {}
 
   /**
    * The appointment's own therapist, or else a free colleague if the customer chose nobody.
    * `absentTherapistId` previews an absence that is not stored yet.
    */
   findTherapistId(appointment: Appointment, absentTherapistId?: string): string | undefined {
-    const calendar = this.calendarsByServiceId.get(appointment.serviceId);
+    const calendar = this.groups.find(({ serviceIds }) =>
+      serviceIds.includes(appointment.serviceId),
+    )?.calendar;
     // `isServiceActive` is ignored: a booked service is still honoured after it leaves the catalog.
     if (!calendar?.isBranchActive) return undefined;
 
@@ -47,21 +56,24 @@ class SubstituteFinder {
 
   /** Makes later searches count `appointment` as booked with `therapistId`, a colleague of its therapist. */
   recordReassignment(appointment: Appointment, therapistId: string): void {
-    for (const [serviceId, calendar] of this.calendarsByServiceId) {
-      this.calendarsByServiceId.set(serviceId, moveBooking(calendar, appointment, therapistId));
-    }
+    for (const group of this.groups) group.calendar = moveBooking(group.calendar, appointment, therapistId);
   }
 }
 
-/** Reads one calendar per service. `appointments` are of one branch and in start order. */
+/** Reads one calendar per group of services. `appointments` are of one branch and in start order. */
 export async function loadSubstituteFinder(db: Db, appointments: Appointment[]): Promise<SubstituteFinder> {
-  const calendarsByServiceId = new Map<string, ServiceCalendar>();
-  for (const first of appointments) {
-    const { branchId, serviceId } = first;
-    if (calendarsByServiceId.has(serviceId)) continue;
-    const last = appointments.findLast((appointment) => appointment.serviceId === serviceId) ?? first;
-    const dates = { firstDate: toLocalDate(first.startAt), lastDate: toLocalDate(last.startAt) };
-    calendarsByServiceId.set(serviceId, await loadCalendar(db, { branchId, serviceId, ...dates }));
-  }
-  return new SubstituteFinder(calendarsByServiceId);
+  const [first, last] = [appointments[0], appointments.at(-1)];
+  if (!first || !last) return new SubstituteFinder([]);
+  const { branchId } = first;
+  const bookedServiceIds = [...new Set(appointments.map(({ serviceId }) => serviceId))];
+  const rows = await db.queryRows<Pick<ServiceGroup, 'serviceIds'>>(sql`
+    select array_agg(service_id) as service_ids from unnest(${bookedServiceIds}::uuid[]) service_id
+    group by array(select e.user_id ${fromTherapists(branchId)} and service_id = any(rota.service_ids) order by 1)`);
+
+  const dates = { firstDate: toLocalDate(first.startAt), lastDate: toLocalDate(last.startAt) };
+  const groups = rows.map(async ({ serviceIds }) => ({
+    serviceIds,
+    calendar: await loadCalendar(db, { branchId, serviceId: serviceIds[0], ...dates }),
+  }));
+  return new SubstituteFinder(await Promise.all(groups));
 }
