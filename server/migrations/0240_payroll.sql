@@ -24,12 +24,10 @@ create table payslips (
 );
 create index on payslips (branch_id, month);
 
--- The primary key lets a commission entry be paid by one payslip only.
-create table payslip_commissions (
-  commission_entry_id uuid primary key references commission_entries,
-  payslip_id uuid not null references payslips on delete cascade
-);
-create index on payslip_commissions (payslip_id);
+-- The one payslip that pays a commission entry; null while the entry is unpaid.
+alter table commission_entries add column payslip_id uuid references payslips on delete set null;
+create index on commission_entries (payslip_id) where payslip_id is not null;
+create index commission_entries_unpaid on commission_entries (employee_id, at) where payslip_id is null;
 
 create index finance_entries_payroll on finance_entries (branch_id, date) include (source_id, amount_vnd)
   where category = 'payroll';

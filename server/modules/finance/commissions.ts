@@ -35,3 +35,21 @@ export async function settleCommission(
     values (${employeeId}, ${branchId}, ${sourceType}, ${sourceId},
       ${currentVnd - previousVnd}, ${percent}, ${amountVnd}, ${tx.now})`);
 }
+
+/** Makes `entryIds` exactly the entries that the payslip pays. Each must be unpaid or already on that payslip. */
+export async function assignCommissions(
+  tx: Transaction,
+  payslipId: string,
+  entryIds: string[],
+): Promise<void> {
+  const assignedCount = await tx.execute(sql`
+    with released as (
+      update commission_entries set payslip_id = null where payslip_id = ${payslipId} and id <> all(${entryIds}))
+    update commission_entries set payslip_id = ${payslipId}
+    where id = any(${entryIds}) and (payslip_id is null or payslip_id = ${payslipId})`);
+  if (assignedCount < entryIds.length) {
+    throw new Error(
+      `a commission entry for payslipId ${payslipId} was assigned to another payslip concurrently`,
+    );
+  }
+}

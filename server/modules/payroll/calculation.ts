@@ -45,10 +45,11 @@ function listPayBases(db: Db, { branchId, month }: BranchMonth): Promise<(Payrol
       from employment_periods period where employee_id = e.user_id and ${matchPeriodInMonth(month)}) terms
     cross join lateral (
       select coalesce(sum(c.amount_vnd), 0) as commission_vnd, coalesce(array_agg(c.id), '{}') as commission_entry_ids
-      from commission_entries c
-      left join payslip_commissions link on link.commission_entry_id = c.id
-      where c.employee_id = e.user_id and c.at < ${toInstant(addDays(lastDate, 1))}
-        and (link.payslip_id is null or link.payslip_id = p.id)
+      from (
+        select id, amount_vnd, at from commission_entries where employee_id = e.user_id and payslip_id is null
+        union all
+        select id, amount_vnd, at from commission_entries where payslip_id = p.id) c
+      where p.status is distinct from 'published' and c.at < ${toInstant(addDays(lastDate, 1))}
         and (c.at >= ${toInstant(firstDate)} or exists (
           select 1 from payslips earlier
           where earlier.employee_id = e.user_id and earlier.status = 'published'

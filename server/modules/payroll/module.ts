@@ -23,8 +23,7 @@ export const payrollModule = {
             from jsonb_to_recordset(p.lines) as (source text, "amountVnd" bigint) where source = 'commission') line,
           lateral (
             select coalesce(sum(c.amount_vnd), 0) as ledger_vnd
-            from payslip_commissions link join commission_entries c on c.id = link.commission_entry_id
-            where link.payslip_id = p.id) ledger
+            from commission_entries c where c.payslip_id = p.id) ledger
         where p.is_calculated and line.line_vnd <> ledger.ledger_vnd`,
     },
   ],

@@ -3,18 +3,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { BranchMonth, Payroll, Payslip } from '@/contract/routes/payroll';
 import { sumPayslipLines } from '@/contract/rules/payroll';
 import type { Db, Transaction } from '@/server/db/database';
-import { sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
+import { assignCommissions } from '../finance/commissions';
 import { calculatePayroll, type PayCalculation } from './calculation';
 import { insertDraft, listManualLines, saveDraftLines } from './drafts';
 import { listBranchPayslips, lockPayroll } from './queries';
-
-async function replaceCommissionLinks(tx: Transaction, payslipId: string, entryIds: string[]): Promise<void> {
-  await tx.execute(sql`delete from payslip_commissions where payslip_id = ${payslipId}`);
-  await tx.execute(sql`
-    insert into payslip_commissions (payslip_id, commission_entry_id)
-    select ${payslipId}, unnest(${entryIds}::uuid[])`);
-}
 
 /** Drafts the missing payslips and recalculates the calculated drafts, keeping their hand-made lines. */
 export async function runPayroll(tx: Transaction, scope: Scope, period: BranchMonth): Promise<Payslip[]> {
@@ -27,10 +20,10 @@ export async function runPayroll(tx: Transaction, scope: Scope, period: BranchMo
     const draft = payslips.find((payslip) => payslip.id === calculation.payslipId);
     if (!draft) {
       const id = await insertDraft(tx, { ...period, employeeId, isCalculated: true, lines });
-      await replaceCommissionLinks(tx, id, commissionEntryIds);
+      if (commissionEntryIds.length > 0) await assignCommissions(tx, id, commissionEntryIds);
     } else if (draft.isCalculated) {
       await saveDraftLines(tx, draft, [...lines, ...listManualLines(draft)]);
-      await replaceCommissionLinks(tx, draft.id, commissionEntryIds);
+      await assignCommissions(tx, draft.id, commissionEntryIds);
     }
   }
   return listBranchPayslips(tx, scope, period);

@@ -50,11 +50,10 @@ export async function lockPayslip(tx: Transaction, scope: Scope, id: string): Pr
 /** The FROM and WHERE clauses of a payslip's commission entries `c` with their services `s`. */
 function buildCommissionSource(payslipId: string): Sql {
   return sql`
-    from payslip_commissions link
-    join commission_entries c on c.id = link.commission_entry_id
+    from commission_entries c
     left join appointments a on c.source_type = 'appointment' and a.id = c.source_id
     left join services s on s.id = a.service_id
-    where link.payslip_id = ${payslipId}`;
+    where c.payslip_id = ${payslipId}`;
 }
 
 export function selectCommissionEntries(payslipId: string): Sql {

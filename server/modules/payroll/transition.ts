@@ -4,6 +4,7 @@ import type { Transaction } from '@/server/db/database';
 import { sql, toAssignments } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { recordAudit } from '../audit/audit-log';
+import { assignCommissions } from '../finance/commissions';
 import { postFinanceEntry } from '../finance/ledger';
 import { reverseSourceEntries } from '../finance/source-reversal';
 import { sendNotification } from '../notifications/send-notification';
@@ -31,16 +32,13 @@ async function postPayrollExpense(tx: Transaction, payslip: Payslip, byUserId: s
 /** Commission entered by hand replaces the month's ledger entries, so no later draft pays them again. */
 async function linkManualCommission(tx: Transaction, payslip: Payslip): Promise<void> {
   const { firstDate, lastDate } = getMonthBounds(payslip.month);
-  if (payslip.commissionVnd === 0) {
-    await tx.execute(sql`delete from payslip_commissions where payslip_id = ${payslip.id}`);
-    return;
-  }
-  await tx.execute(sql`
-    insert into payslip_commissions (payslip_id, commission_entry_id)
-    select ${payslip.id}, id from commission_entries
-    where employee_id = ${payslip.employeeId}
-      and at >= ${toInstant(firstDate)} and at < ${toInstant(addDays(lastDate, 1))}
-    on conflict do nothing`);
+  if (payslip.commissionVnd === 0) return assignCommissions(tx, payslip.id, []);
+  const entries = await tx.queryRows<{ id: string }>(sql`
+    select id from commission_entries
+    where employee_id = ${payslip.employeeId} and (payslip_id is null or payslip_id = ${payslip.id})
+      and at >= ${toInstant(firstDate)} and at < ${toInstant(addDays(lastDate, 1))}`);
+  const entryIds = entries.map((entry) => entry.id);
+  return assignCommissions(tx, payslip.id, entryIds);
 }
 
 async function notifyEmployee(tx: Transaction, { id, employeeId, month, status }: Payslip): Promise<void> {
