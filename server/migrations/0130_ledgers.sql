@@ -18,7 +18,7 @@ create table point_lots (
   remaining bigint not null check (remaining >= 0),
   expires_at timestamptz not null
 );
-create index on point_lots (customer_id, expires_at) where remaining > 0;
+create index on point_lots (customer_id, expires_at) include (remaining) where remaining > 0;
 create index on point_lots (expires_at) where remaining > 0;
 
 -- Which lots an entry took points from (positive) or gave them back to (negative).

@@ -7,6 +7,7 @@ create table stock_levels (
   low_threshold integer not null default 5 check (low_threshold >= 0),
   primary key (branch_id, product_id)
 ) with (fillfactor = 70);
+create index on stock_levels (product_id);
 
 -- qty is the number of units moved, or counted by a stocktake; delta is the signed change on the shelf.
 create table stock_moves (

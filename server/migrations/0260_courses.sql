@@ -35,7 +35,7 @@ create table courses (
 );
 create index on courses (customer_id, created_at, id);
 create index on courses (branch_id, created_at, id);
-create index on courses (branch_id, expires_on, id) where sessions_open > 0;
+create index on courses (branch_id, expires_on, id) include (balance_vnd) where sessions_open > 0;
 create index on courses (expires_on) where sessions_open > 0;
 create index on courses (next_visit_due_on) where sessions_open > 0;
 

@@ -51,6 +51,7 @@ create table refunds (
   refunded_at timestamptz not null
 );
 create index on refunds (bill_id);
+create index on refunds (source_id);
 
 -- The till's ledger: the tenders of bills, and refunds with a negative amount.
 create table till_entries (
@@ -63,7 +64,7 @@ create table till_entries (
   refund_id uuid references refunds,
   check (num_nonnulls(bill_id, refund_id) = 1)
 );
-create index on till_entries (branch_id, date);
+create index on till_entries (branch_id, date) include (method, amount_vnd, bill_id);
 create index on till_entries (bill_id);
 
 -- expected_vnd and counted_vnd map each method to an amount.
@@ -80,7 +81,7 @@ create table cash_closes (
   by_user_id uuid not null references users,
   closed_at timestamptz not null
 );
-create index on cash_closes (branch_id, date, id);
+create index on cash_closes (branch_id, date, id) include (movement_count);
 
 alter table appointments add column bill_id uuid references bills;
 
@@ -98,7 +99,7 @@ create view till_movements as
   union all
   select branch_id, local_date(done_at), 'cash', total_vnd, 'order'
   from orders where status = 'done' and pay_method = 'cash' and not is_counter_sale;
-create index orders_paid_in_cash on orders (branch_id, local_date(done_at))
+create index orders_paid_in_cash on orders (branch_id, local_date(done_at)) include (done_at, total_vnd)
   where status = 'done' and pay_method = 'cash' and not is_counter_sale;
 
 create view unclosed_till_days as

@@ -4,12 +4,13 @@ import type { Db } from '@/server/db/database';
 import { type Sql, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 
-/** The current employees and partners whom the post `p` addresses, without its author. */
+/** The current employees and partners whom the post `p` addresses, without its author. The union lets a branch's post use an index. */
 export const SELECT_AUDIENCE = sql`
   select distinct on (a.user_id) a.user_id, a.branch_id
-  from role_assignments a
+  from (
+    select * from role_assignments where p.branch_id is null
+    union all select * from role_assignments where branch_id = p.branch_id or branch_id is null) a
   where a.role in ('employee', 'partner') and a.user_id <> p.author_id
-    and (p.branch_id is null or a.branch_id is null or a.branch_id = p.branch_id)
   order by a.user_id, a.role, a.id`;
 
 function matchFeed(scope: Scope): Sql {

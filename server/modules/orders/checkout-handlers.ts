@@ -31,12 +31,14 @@ export const checkoutHandlers: Handlers<CheckoutRoutes> = {
 
   getCheckoutOptions: {
     async handleManually({ db, scope, input, services }) {
+      // The inner subquery runs once per line, so PostgreSQL reads only those products' levels.
+      const selectShortBranchIds = sql`
+        select unnest(array(
+          select branch_id from branch_stock where product_id = requested.product_id and available < requested.qty))
+        from ${toRequestedLinesTable(input.lines)}`;
       const branches = await db.queryRows<RouteOutput<'getCheckoutOptions'>['branches'][number]>(sql`
-        select b.id, b.name, b.city, b.address_text,
-          bool_and(s.available >= requested.qty) as has_all_products
-        from branches b cross join ${toRequestedLinesTable(input.lines)}
-        join branch_stock s on s.branch_id = b.id and s.product_id = requested.product_id
-        where b.active group by b.id order by b.city, b.search_name`);
+        select id, name, city, address_text, id not in (${selectShortBranchIds}) as has_all_products
+        from branches where active order by city, search_name`);
       const latestLink = await db.findRow<{ branchId: string }>(sql`
         select branch_id from branch_customers where customer_id = ${scope.userId} order by created_at desc limit 1`);
       const proposedBranch = input.addressText

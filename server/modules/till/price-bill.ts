@@ -1,7 +1,9 @@
 import { ApiError, createFieldError } from '@/contract/api-error';
 import type { ParsedInput } from '@/contract/routes';
 import type { BillLine, BillQuote } from '@/contract/routes/bills';
+import type { OrderQuote } from '@/contract/routes/orders';
 import { sumBy } from '@/contract/rules/money';
+import { calculateOrderTotals } from '@/contract/rules/order-totals';
 import { POINT_VALUE_VND } from '@/contract/rules/points';
 import { allocateDiscount } from '@/contract/rules/till';
 import type { Db } from '@/server/db/database';
@@ -11,6 +13,7 @@ import { getCoursePlanOnSale } from '../courses/plans';
 import { quoteOrder } from '../orders/quote';
 
 type BillContents = ParsedInput<'quoteBill'>;
+type ProductQuote = Pick<OrderQuote, 'lines' | 'pointsBalance'>;
 
 export interface PricedLine extends BillLine {
   /** The line's share of the bill's discount. */
@@ -39,9 +42,13 @@ async function loadAppointmentLines(db: Db, contents: BillContents): Promise<Bil
   });
 }
 
-async function loadProductLines(db: Db, { branchId, customerId, lines }: BillContents): Promise<BillLine[]> {
-  if (lines.length === 0) return [];
-  const quote = await quoteOrder(db, { branchId, customerId, lines });
+async function quoteProducts(db: Db, { branchId, customerId, lines }: BillContents): Promise<ProductQuote> {
+  return lines.length === 0
+    ? { lines: [], pointsBalance: 0 }
+    : quoteOrder(db, { branchId, customerId, lines });
+}
+
+function toProductLines(quote: ProductQuote): BillLine[] {
   return quote.lines.map(({ productId, productName, qty, unitPriceVnd, available }) => {
     if (available !== null) throw new ApiError('not_enough_stock', { productId, productName, available });
     return { kind: 'product', refId: productId, name: productName, qty, unitPriceVnd };
@@ -63,17 +70,13 @@ export function sumProductDiscounts(lines: readonly PricedLine[]): number {
   return sumBy(lines, (line) => (line.kind === 'product' ? line.discountVnd : 0));
 }
 
-async function calculatePointsUsed(db: Db, contents: BillContents, discountVnd: number): Promise<number> {
-  const { branchId, customerId, lines, usePoints } = contents;
-  if (!usePoints || lines.length === 0) return 0;
-  return (await quoteOrder(db, { branchId, customerId, lines, usePoints, discountVnd })).pointsUsed;
-}
-
 /** The one pricing path of a bill, for the quote and for the payment. */
 export async function priceBill(db: Db, contents: BillContents): Promise<PricedBill> {
+  const appointmentLines = await loadAppointmentLines(db, contents);
+  const productQuote = await quoteProducts(db, contents);
   const undiscountedLines = [
-    ...(await loadAppointmentLines(db, contents)),
-    ...(await loadProductLines(db, contents)),
+    ...appointmentLines,
+    ...toProductLines(productQuote),
     ...(await loadCourseLines(db, contents)),
   ];
   if (undiscountedLines.length === 0) throw createFieldError('lines', 'required');
@@ -85,7 +88,10 @@ export async function priceBill(db: Db, contents: BillContents): Promise<PricedB
 
   const sharesVnd = allocateDiscount(amountsVnd, discountVnd);
   const lines = undiscountedLines.map((line, index) => ({ ...line, discountVnd: sharesVnd[index] ?? 0 }));
-  const pointsUsed = await calculatePointsUsed(db, contents, sumProductDiscounts(lines));
+  const { pointsUsed } = calculateOrderTotals(productQuote.lines, {
+    discountVnd: sumProductDiscounts(lines),
+    spendablePoints: contents.usePoints ? productQuote.pointsBalance : 0,
+  });
   const totalVnd = subtotalVnd - discountVnd - pointsUsed * POINT_VALUE_VND;
   return { lines, subtotalVnd, discountVnd, pointsUsed, totalVnd };
 }
