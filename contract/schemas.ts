@@ -9,9 +9,14 @@ const isInSupportedRange = (value: string): boolean => value >= EARLIEST_DATE &&
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
+// Normalizing takes quadratic time in a run of combining marks. The first mark is U+0300, and real text
+// has no such run of higher code units. `\p{M}` would be exact, but a Hermes build may lack it.
+const OVERLONG_MARK_SEQUENCE = /[\u0300-\uffff]{1000}/;
+
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
+    .refine((text) => !OVERLONG_MARK_SEQUENCE.test(text), { error: 'invalid', abort: true })
     .normalize('NFC')
     .trim()
     .max(maxLength)

@@ -11,13 +11,15 @@ const UNREADABLE_VALUE_CODES = ['22003', '22007', '22008', '22009', '22021', '22
 function toApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof URIError) return new ApiError('invalid_input');
+  const sqlState = (error instanceof pg.DatabaseError && error.code) || '';
   // Nothing in use is deleted, so a missing parent row means the request named an id that does not exist.
-  if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION)
-    return new ApiError('not_found');
+  if (sqlState === FOREIGN_KEY_VIOLATION) return new ApiError('not_found');
+  if (UNREADABLE_VALUE_CODES.includes(sqlState)) {
+    logger.warn({ error }, 'database refused an input value');
+    return new ApiError('invalid_input');
+  }
   logger.error({ error }, 'request failed');
-  const isUnreadableValue =
-    error instanceof pg.DatabaseError && UNREADABLE_VALUE_CODES.includes(error.code ?? '');
-  return new ApiError(isUnreadableValue ? 'invalid_input' : 'internal_error');
+  return new ApiError('internal_error');
 }
 
 export function sendProblem(response: Response, error: unknown, logger: Logger): void {

@@ -1,4 +1,5 @@
 import { IMPORT_LAYOUTS, type ImportField, listImportFields } from '@/contract/import-columns';
+import { LIMITS } from '@/contract/limits';
 import type { ImportColumn, ImportProblem, ImportRow } from '@/contract/routes/imports';
 import { foldText } from '@/contract/rules/text';
 import type { Cell, SheetRow } from '@/server/spreadsheets/sheet';
@@ -22,6 +23,10 @@ function parseCell<Row extends ImportRow>(
   field: ImportField,
   cell: Cell,
 ): ImportRow[ImportField] | CellProblem {
+  // No field is longer than a note, and some parsers take quadratic time in the length of `cell`.
+  if (typeof cell === 'string' && cell.length > LIMITS.noteLength) {
+    return new CellProblem('too_long', LIMITS.noteLength);
+  }
   if (cell !== null) return importer.cellParsers[field]?.(cell);
   if (IMPORT_LAYOUTS[importer.kind].requiredFields.includes(field)) return new CellProblem('required');
   return importer.defaults?.[field] ?? null;

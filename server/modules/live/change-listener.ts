@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_OPTIONS } from '@/server/db/pool';
 import type { ChangeBatch, ChangeFeed } from './change-feed';
 import { CHANGE_CHANNEL, notifyBatch } from './change-publisher';
 
@@ -28,7 +29,7 @@ export async function listenForChanges(
 
   async function connectListener(): Promise<void> {
     let isFirstBatch = true;
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
     client.on('error', scheduleReconnect);
     client.on('notification', ({ payload = '' }) => {
       const batch: ChangeBatch = JSON.parse(payload);

@@ -68,6 +68,7 @@ export const sendRefundsJob: Job<{ orderId: string }> = {
   name: 'send_card_refunds',
   payloadSchema: z.object({ orderId: idSchema }),
   maxAttempts: MAX_REFUND_ATTEMPTS,
+  priority: 'high',
   run: ({ orderId }, services) => sendPendingRefunds(services, orderId),
 };
 
