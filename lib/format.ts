@@ -49,6 +49,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Puts each part of a subtitle on its own line, skipping absent ones. For parts too long to share a phone's line. */
+export function joinLines(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join('\n');
+}
+
 /** A wait, rounded up to its largest unit. */
 export function formatDuration(seconds: number): string {
   if (seconds <= 60) return t('common.duration.seconds', { count: seconds });

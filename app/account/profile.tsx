@@ -21,7 +21,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { formatDate } from '@/contract/rules/time';
 import { useProfile } from '@/hooks/queries/profile';
-import { formatPhone, joinDetails } from '@/lib/format';
+import { formatPhone, joinLines } from '@/lib/format';
 import { listHomeRoles } from '@/lib/navigation';
 
 const RECORD_LINKS = [
@@ -65,7 +65,7 @@ export function ProfileScreen(): ReactElement {
               <ListRow
                 leading={<Avatar name={name} url={avatarUrl} isLarge />}
                 title={name}
-                subtitle={joinDetails(formatPhone(phone), birthday && formatDate(birthday))}
+                subtitle={joinLines(formatPhone(phone), birthday && formatDate(birthday))}
                 trailing={
                   <IconButton
                     icon={Pencil}

@@ -24,10 +24,10 @@ export function HomeScreen(): ReactElement {
       actions={<PointsBalanceButton />}
     >
       <UpcomingSection />
-      <WaitlistSection />
-      <CoursesSection />
       <PromotionsSection />
       <LastVisitSection />
+      <WaitlistSection />
+      <CoursesSection />
       <LeadingServicesSection />
     </TabScreen>
   );

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { formatVnd } from '@/contract/rules/money';
 import { formatDateTime } from '@/contract/rules/time';
 import { useUnpaidVisits } from '@/hooks/queries/till';
-import { formatPersonName } from '@/lib/format';
+import { formatPersonName, joinLines } from '@/lib/format';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function UnpaidVisitsScreen({ route, navigation }: ScreenProps<'UnpaidVisits'>): ReactElement {
@@ -27,7 +27,7 @@ export function UnpaidVisitsScreen({ route, navigation }: ScreenProps<'UnpaidVis
         renderItem={({ customerId, customerName, serviceName, startAt, priceVnd }) => (
           <ListRow
             title={formatPersonName(customerName)}
-            subtitle={`${serviceName}\n${formatDateTime(startAt)}`}
+            subtitle={joinLines(serviceName, formatDateTime(startAt))}
             trailing={
               <Text variant="strong" tone="warning">
                 {formatVnd(priceVnd)}

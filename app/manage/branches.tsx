@@ -1,9 +1,9 @@
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '@/components/head-office/ListScreen';
 import { SearchInput } from '@/components/ui/input';
 import { ListRow } from '@/components/ui/list-row';
+import { ListScreen } from '@/components/ui/list-screen';
 import { PagedList } from '@/components/ui/paged-list';
 import { Pill } from '@/components/ui/pill';
 import { matchesSearch } from '@/contract/rules/text';

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchSwitcher } from '@/components/branches/BranchSwitcher';
 import { ClosureRow } from '@/components/rota/ClosureRow';
 import { HandoverBanner } from '@/components/rota/HandoverBanner';
+import { ListScreen } from '@/components/ui/list-screen';
 import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
-import { WriteButton } from '@/components/ui/write-button';
 import { useClosures } from '@/hooks/queries/rota';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
 
@@ -17,19 +15,11 @@ export function ClosuresScreen(): ReactElement {
   const navigation = useNavigation();
   const { branch, branchFilter } = useSelectedBranch();
   return (
-    <Screen
+    <ListScreen
       title={t('rota.closures.title')}
       subtitle={<BranchSwitcher allowsAll />}
-      isScrollable={false}
-      footer={
-        branch && (
-          <WriteButton
-            icon={Plus}
-            label={t('rota.closures.add')}
-            onPress={() => navigation.navigate('NewClosure', { branchId: branch.id })}
-          />
-        )
-      }
+      addLabel={t('rota.closures.add')}
+      onAdd={branch && (() => navigation.navigate('NewClosure', { branchId: branch.id }))}
     >
       <PagedList
         query={useClosures({ branchId: branchFilter })}
@@ -41,6 +31,6 @@ export function ClosuresScreen(): ReactElement {
           description: t('rota.closures.emptyHint'),
         }}
       />
-    </Screen>
+    </ListScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/components/ui/card';
 import { NumberField, SelectField, SwitchField, TextField } from '@/components/ui/fields';
 import { FormScreen } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
@@ -62,7 +63,9 @@ function CoursePlanForm({ title, plan }: { title: string; plan?: CoursePlan }): 
         label={t('courses.plans.minGapDays')}
         isOptional
       />
-      <SwitchField control={control} name="active" label={t('courses.plans.active')} />
+      <RowGroup>
+        <SwitchField control={control} name="active" label={t('courses.plans.active')} />
+      </RowGroup>
     </FormScreen>
   );
 }

@@ -1,22 +1,19 @@
 import Layers from 'lucide-react-native/icons/layers';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CoursePlanRow } from '@/components/courses/CoursePlanRow';
-import { IconButton } from '@/components/ui/button';
+import { ListScreen } from '@/components/ui/list-screen';
 import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
 import { useCoursePlans } from '@/hooks/queries/courses';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function CoursePlansScreen({ navigation }: ScreenProps<'CoursePlans'>): ReactElement {
   const { t } = useTranslation();
-  const addAction = { label: t('courses.plans.add'), onPress: () => navigation.navigate('CoursePlanForm') };
   return (
-    <Screen
+    <ListScreen
       title={t('courses.plans.title')}
-      actions={<IconButton icon={Plus} className="bg-primary" {...addAction} />}
-      isScrollable={false}
+      addLabel={t('courses.plans.add')}
+      onAdd={() => navigation.navigate('CoursePlanForm')}
     >
       <PagedList
         query={useCoursePlans({ includeInactive: true })}
@@ -27,9 +24,8 @@ export function CoursePlansScreen({ navigation }: ScreenProps<'CoursePlans'>): R
           icon: Layers,
           title: t('courses.plans.empty'),
           description: t('courses.plans.emptyHint'),
-          action: addAction,
         }}
       />
-    </Screen>
+    </ListScreen>
   );
 }

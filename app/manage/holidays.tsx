@@ -1,16 +1,14 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HolidayRow } from '@/components/leave/HolidayRow';
 import { DateRangeField } from '@/components/ui/date-range-field';
 import { TextField } from '@/components/ui/fields';
 import { FormSheet } from '@/components/ui/form';
+import { ListScreen } from '@/components/ui/list-screen';
 import { PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
 import { Text } from '@/components/ui/text';
-import { WriteButton } from '@/components/ui/write-button';
 import { ACCESS } from '@/contract/access';
 import { routes } from '@/contract/routes';
 import { getYear } from '@/contract/rules/leave';
@@ -67,10 +65,10 @@ export function HolidaysScreen(): ReactElement {
     </>
   );
   return (
-    <Screen
+    <ListScreen
       title={t('leave.holidays.title')}
-      isScrollable={false}
-      footer={isAdmin && <WriteButton icon={Plus} label={t('leave.holidays.add')} onPress={sheet.open} />}
+      addLabel={t('leave.holidays.add')}
+      onAdd={isAdmin ? sheet.open : undefined}
     >
       <PagedList
         query={{ ...holidays, data: holidays.data?.filter(({ date }) => date.startsWith(selectedYear)) }}
@@ -83,6 +81,6 @@ export function HolidaysScreen(): ReactElement {
         }}
       />
       {sheet.isOpen && <HolidaySheet minDate={`${currentYear}-01-01`} onClose={sheet.close} />}
-    </Screen>
+    </ListScreen>
   );
 }

@@ -1,11 +1,9 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ManagedNewsCard } from '@/components/news/ManagedNewsCard';
 import { NewsCard } from '@/components/news/NewsCard';
 import { NewsListSection } from '@/components/news/NewsListSection';
-import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
+import { ListScreen } from '@/components/ui/list-screen';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
 import { useManagedNews, useNewsFeed } from '@/hooks/queries/news';
 import type { ScreenProps } from '@/lib/navigation';
@@ -26,16 +24,10 @@ export function ManageNewsScreen({ navigation }: ScreenProps<'ManageNews'>): Rea
     />
   );
   return (
-    <Screen
+    <ListScreen
       title={t('common.tabs.News')}
-      actions={
-        <Button
-          icon={Plus}
-          label={t('news.form.newTitle')}
-          onPress={() => navigation.navigate('ComposeNews')}
-        />
-      }
-      isScrollable={false}
+      addLabel={t('news.form.newTitle')}
+      onAdd={() => navigation.navigate('ComposeNews')}
       isFullWidth
     >
       {section === 'managed' ? (
@@ -53,6 +45,6 @@ export function ManageNewsScreen({ navigation }: ScreenProps<'ManageNews'>): Rea
           header={header}
         />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

@@ -1,9 +1,9 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '@/components/head-office/ListScreen';
 import { describeOffer } from '@/components/promotions/describe-offer';
 import { ListRow } from '@/components/ui/list-row';
+import { ListScreen } from '@/components/ui/list-screen';
 import { PagedList } from '@/components/ui/paged-list';
 import { Pill } from '@/components/ui/pill';
 import type { Tone } from '@/constants/theme';
@@ -12,7 +12,7 @@ import { getPromotionStatus, type PromotionStatus } from '@/contract/rules/promo
 import { formatDate } from '@/contract/rules/time';
 import { usePromotions } from '@/hooks/queries/promotions';
 import { useToday } from '@/hooks/useNow';
-import { joinDetails } from '@/lib/format';
+import { joinDetails, joinLines } from '@/lib/format';
 import type { ScreenProps } from '@/lib/navigation';
 
 const STATUS_TONES: Record<PromotionStatus, Tone> = {
@@ -30,7 +30,7 @@ function PromotionRow({ promotion, onPress }: { promotion: Promotion; onPress():
   return (
     <ListRow
       title={promotion.title}
-      subtitle={`${period}\n${terms}`}
+      subtitle={joinLines(period, terms)}
       trailing={<Pill tone={STATUS_TONES[status]} label={t(`headOffice.promotions.statuses.${status}`)} />}
       onPress={onPress}
     />

@@ -1,10 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '@/components/head-office/ListScreen';
 import { RoleAssignmentRow } from '@/components/head-office/RoleAssignmentRow';
 import { FilterChips } from '@/components/ui/filter-chips';
 import { SearchInput } from '@/components/ui/input';
+import { ListScreen } from '@/components/ui/list-screen';
 import { PagedList } from '@/components/ui/paged-list';
 import type { Role } from '@/contract/access';
 import { useRoleAssignments } from '@/hooks/queries/roles';

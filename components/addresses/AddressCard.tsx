@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { Address } from '@/contract/routes/addresses';
 import { useDeleteAddress } from '@/hooks/queries/addresses';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatPhone } from '@/lib/format';
+import { formatPhone, joinLines } from '@/lib/format';
 import { AddressSheet } from './AddressSheet';
 
 export function AddressCard({ address }: { address: Address }): ReactElement {
@@ -22,7 +22,7 @@ export function AddressCard({ address }: { address: Address }): ReactElement {
       <ListRow
         icon={MapPin}
         title={address.recipientName}
-        subtitle={`${formatPhone(address.recipientPhone)}\n${address.addressText}`}
+        subtitle={joinLines(formatPhone(address.recipientPhone), address.addressText)}
       />
       <View className="flex-row gap-3">
         <Button variant="outline" label={t('common.edit')} onPress={editSheet.open} className="flex-1" />

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { Appointment } from '@/contract/routes/appointments';
 import { formatDate, getWeekday, toLocalDate } from '@/contract/rules/time';
-import { formatTimeRange, formatWeekday, joinDetails } from '@/lib/format';
+import { formatTimeRange, formatWeekday, joinLines } from '@/lib/format';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 
 interface AppointmentCardProps {
@@ -38,7 +38,7 @@ export function AppointmentCard({ appointment, onPress, children }: AppointmentC
       <ListRow
         leading={dateBadge}
         title={serviceName}
-        subtitle={joinDetails(formatTimeRange(startAt, endAt), branchName)}
+        subtitle={joinLines(formatTimeRange(startAt, endAt), branchName)}
         onPress={onPress}
       />
       {children ? <View className="flex-row flex-wrap gap-3 pb-3">{children}</View> : null}

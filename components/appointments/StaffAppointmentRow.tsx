@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { Appointment } from '@/contract/routes/appointments';
 import { isAwaitingService } from '@/contract/rules/appointment-status';
 import { toLocalDate, toLocalTime } from '@/contract/rules/time';
-import { formatPersonName, formatShortDate, joinDetails } from '@/lib/format';
+import { formatPersonName, formatShortDate, joinDetails, joinLines } from '@/lib/format';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 
 export interface StaffAppointmentProps {
@@ -24,17 +24,17 @@ export function StaffAppointmentRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, startAt, customerName, serviceName, therapistName, status, checkedInAt } = appointment;
+  const details = joinDetails(
+    showsDate && formatShortDate(toLocalDate(startAt)),
+    serviceName,
+    appointment.courseId && t('courses.course'),
+    getShortName(therapistName),
+    checkedInAt && isAwaitingService(status) && t('booking.events.checked_in'),
+  );
   return (
     <ListRow
       title={joinDetails(toLocalTime(startAt), formatPersonName(customerName))}
-      subtitle={joinDetails(
-        showsDate && formatShortDate(toLocalDate(startAt)),
-        serviceName,
-        appointment.courseId && t('courses.course'),
-        getShortName(therapistName),
-        showsBranch && appointment.branchName,
-        checkedInAt && isAwaitingService(status) && t('booking.events.checked_in'),
-      )}
+      subtitle={joinLines(details, showsBranch && appointment.branchName)}
       trailing={<AppointmentStatusPill status={status} />}
       onPress={() => navigation.navigate('Appointment', { id })}
     />

@@ -3,10 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CourseSwitchRow } from '@/components/courses/CourseSwitchRow';
 import { Input } from '@/components/ui/input';
+import { Text } from '@/components/ui/text';
 import { LIMITS } from '@/contract/limits';
 import type { Appointment } from '@/contract/routes/appointments';
 import { useCreateAppointment } from '@/hooks/queries/appointments';
+import { useServices } from '@/hooks/queries/catalog';
 import { useCourseChoice } from '@/hooks/useCourseChoice';
+import { joinDetails } from '@/lib/format';
 import { showSuccess } from '@/lib/toast';
 import { type SlotChoice, SlotSheet, type SlotSheetProps } from './SlotSheet';
 
@@ -32,6 +35,7 @@ export function BookingSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const createAppointment = useCreateAppointment();
+  const service = useServices({}).data?.find(({ id }) => id === serviceId);
   const [note, setNote] = useState('');
   const courseChoice = useCourseChoice({ serviceId, customerId, initialCourseId });
   const { courseId } = courseChoice;
@@ -55,7 +59,16 @@ export function BookingSheet({
       {...initialChoice}
       availability={{ branchId, serviceId, therapistId, courseId, booker: customerId ? 'desk' : 'customer' }}
       showsBranch={Boolean(initialCourseId) && !customerId}
-      header={<CourseSwitchRow choice={courseChoice} />}
+      header={
+        <>
+          {service && (
+            <Text tone="secondary">
+              {joinDetails(service.name, t('common.duration.minutes', { count: service.durationMin }))}
+            </Text>
+          )}
+          <CourseSwitchRow choice={courseChoice} />
+        </>
+      }
       mutation={createAppointment}
       hasUnsavedChanges={note !== ''}
       onConfirm={confirmBooking}

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { Branch } from '@/contract/routes/catalog';
 import { matchesSearch } from '@/contract/rules/text';
 import { useBranches } from '@/hooks/queries/catalog';
-import { joinDetails } from '@/lib/format';
+import { joinLines } from '@/lib/format';
 
 const SEARCHABLE_BRANCH_COUNT = 6;
 
@@ -45,7 +45,7 @@ export function BranchListSection({ onSelect }: { onSelect(branch: Branch): void
                         key={branch.id}
                         icon={MapPin}
                         title={branch.name}
-                        subtitle={joinDetails(branch.addressText, `${branch.openTime}–${branch.closeTime}`)}
+                        subtitle={joinLines(branch.addressText, `${branch.openTime}–${branch.closeTime}`)}
                         onPress={() => onSelect(branch)}
                       />
                     ))}

@@ -10,7 +10,7 @@ import type { Course } from '@/contract/routes/courses';
 import { formatVnd } from '@/contract/rules/money';
 import { formatDate } from '@/contract/rules/time';
 import { useIsWide } from '@/hooks/useIsWide';
-import { formatPersonName } from '@/lib/format';
+import { formatPersonName, joinLines } from '@/lib/format';
 import { CourseStatusPill } from './CourseStatusPill';
 
 function buildColumns(t: TFunction): TableColumn<Course>[] {
@@ -48,7 +48,7 @@ export function BranchCourseRow({ course, isFirst }: { course: Course; isFirst: 
   return (
     <ListRow
       title={formatPersonName(course.customerName)}
-      subtitle={`${course.name}\n${t('courses.validUntil', { date: formatDate(course.expiresOn) })}`}
+      subtitle={joinLines(course.name, t('courses.validUntil', { date: formatDate(course.expiresOn) }))}
       trailing={
         <View className="items-end gap-1">
           <Text variant="strong">{formatVnd(course.balanceVnd)}</Text>

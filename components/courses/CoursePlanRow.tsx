@@ -5,7 +5,7 @@ import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import type { CoursePlan } from '@/contract/routes/course-plans';
 import { formatVnd } from '@/contract/rules/money';
-import { joinDetails } from '@/lib/format';
+import { joinDetails, joinLines } from '@/lib/format';
 
 export function CoursePlanRow({ plan, onPress }: { plan: CoursePlan; onPress?(): void }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function CoursePlanRow({ plan, onPress }: { plan: CoursePlan; onPress?():
   return (
     <ListRow
       title={plan.name}
-      subtitle={`${plan.serviceName}\n${terms}`}
+      subtitle={joinLines(plan.serviceName, terms)}
       trailing={
         plan.active ? (
           <Text variant="strong">{formatVnd(plan.priceVnd)}</Text>

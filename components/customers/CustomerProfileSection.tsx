@@ -18,7 +18,7 @@ import { formatDateTime } from '@/contract/rules/time';
 import { useBranchAppointments } from '@/hooks/queries/appointments';
 import { useCustomer, useCustomerPointEntries } from '@/hooks/queries/customers';
 import { useBranchOrders } from '@/hooks/queries/orders';
-import { joinDetails } from '@/lib/format';
+import { joinLines } from '@/lib/format';
 import { CustomerNotesSection } from './CustomerNotesSection';
 import { CustomerProfileCard } from './CustomerProfileCard';
 
@@ -33,7 +33,7 @@ function VisitRow({
   return (
     <ListRow
       title={serviceName}
-      subtitle={joinDetails(formatDateTime(startAt), branchName)}
+      subtitle={joinLines(formatDateTime(startAt), branchName)}
       trailing={<AppointmentStatusPill status={status} />}
       onPress={() => navigation.navigate('Appointment', { id })}
     />

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { FinanceEntry } from '@/contract/routes/finance';
 import { formatDate } from '@/contract/rules/time';
 import { useIsWide } from '@/hooks/useIsWide';
-import { formatShortDate, joinDetails } from '@/lib/format';
+import { formatShortDate, joinDetails, joinLines } from '@/lib/format';
 import { SignedAmount } from './SignedAmount';
 
 interface EntryRowProps {
@@ -31,9 +31,8 @@ export function EntryRow({ entry, isFirst, showsBranch, onPress }: EntryRowProps
     return (
       <ListRow
         title={category}
-        subtitle={joinDetails(
-          formatShortDate(entry.date),
-          description || origin,
+        subtitle={joinLines(
+          joinDetails(formatShortDate(entry.date), description || origin),
           showsBranch && entry.branchName,
         )}
         trailing={<SignedAmount entry={entry} />}

@@ -8,7 +8,7 @@ import { MutationDialog } from '@/components/ui/mutation-dialog';
 import type { RoleAssignment } from '@/contract/routes/roles';
 import { useRemoveRole } from '@/hooks/queries/roles';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatPhone, joinDetails } from '@/lib/format';
+import { formatPhone, joinDetails, joinLines } from '@/lib/format';
 
 export function RoleAssignmentRow({ assignment }: { assignment: RoleAssignment }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function RoleAssignmentRow({ assignment }: { assignment: RoleAssignment }
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={`${formatPhone(phone)}\n${summary}`}
+        subtitle={joinLines(formatPhone(phone), summary)}
         trailing={
           <IconButton
             icon={UserMinus}

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { formatDate, toLocalDate } from '@/contract/rules/time';
 import { useMyAppointments } from '@/hooks/queries/appointments';
-import { joinDetails } from '@/lib/format';
+import { joinLines } from '@/lib/format';
 
 export function LastVisitSection(): ReactElement | null {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function LastVisitSection(): ReactElement | null {
       <RowGroup>
         <ListRow
           title={visit.serviceName}
-          subtitle={joinDetails(formatDate(toLocalDate(visit.startAt)), visit.branchName)}
+          subtitle={joinLines(formatDate(toLocalDate(visit.startAt)), visit.branchName)}
           trailing={<BookAgainButton appointment={visit} />}
         />
       </RowGroup>

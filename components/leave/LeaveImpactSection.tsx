@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import type { AbsentColleague, LeaveImpact } from '@/contract/routes/absences';
 import { toLocalDate, toLocalTime } from '@/contract/rules/time';
 import { useLeaveImpact } from '@/hooks/queries/leave';
-import { formatPersonName, formatShortDate, joinDetails } from '@/lib/format';
+import { formatPersonName, formatShortDate, joinDetails, joinLines } from '@/lib/format';
 import { formatDateRange } from '@/lib/format-date-range';
 
 function ColleagueList({ colleagues }: { colleagues: AbsentColleague[] }): ReactElement {
@@ -25,7 +25,7 @@ function ColleagueList({ colleagues }: { colleagues: AbsentColleague[] }): React
         <ListRow
           key={colleague.id}
           title={colleague.name}
-          subtitle={`${t(`common.jobs.${colleague.job}`)}\n${formatDateRange(colleague)}`}
+          subtitle={joinLines(t(`common.jobs.${colleague.job}`), formatDateRange(colleague))}
           trailing={
             <Pill
               label={t(`leave.impact.reasons.${colleague.reason}`)}

@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import type { Order } from '@/contract/routes/orders';
 import { dialPhone } from '@/lib/dial-phone';
-import { formatPersonName, formatPhone, joinDetails } from '@/lib/format';
+import { formatPersonName, formatPhone, joinLines } from '@/lib/format';
 
 function CallButton({ label, phone }: { label: string; phone: string | null }): ReactElement | null {
   if (!phone) return null;
@@ -33,7 +33,7 @@ export function OrderContactsCard({
         <ListRow
           icon={isDelivery ? MapPin : User}
           title={formatPersonName(order.recipientName)}
-          subtitle={joinDetails(recipientPhone && formatPhone(recipientPhone), order.addressText)}
+          subtitle={joinLines(recipientPhone && formatPhone(recipientPhone), order.addressText)}
           trailing={
             !isCustomer && <CallButton label={t('shop.order.callRecipient')} phone={recipientPhone} />
           }

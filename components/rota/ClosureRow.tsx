@@ -10,6 +10,7 @@ import type { Closure } from '@/contract/routes/rota';
 import { useDeleteClosure } from '@/hooks/queries/rota';
 import { useAccess } from '@/hooks/useAccess';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { joinLines } from '@/lib/format';
 import { formatDateRange } from '@/lib/format-date-range';
 
 export function ClosureRow({ closure }: { closure: Closure }): ReactElement {
@@ -25,7 +26,7 @@ export function ClosureRow({ closure }: { closure: Closure }): ReactElement {
       <ListRow
         icon={DoorClosed}
         title={name}
-        subtitle={`${period}\n${closure.branchName ?? t('rota.closures.wholeChain')}`}
+        subtitle={joinLines(period, closure.branchName ?? t('rota.closures.wholeChain'))}
         trailing={
           isRemovable && (
             <IconButton

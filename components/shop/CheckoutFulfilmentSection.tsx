@@ -12,7 +12,7 @@ import type { Address } from '@/contract/routes/addresses';
 import { FULFILMENTS } from '@/contract/rules/order-status';
 import type { Checkout } from '@/hooks/useCheckout';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { formatPhone, joinDetails } from '@/lib/format';
+import { formatPhone, joinDetails, joinLines } from '@/lib/format';
 
 interface CheckoutFulfilmentSectionProps {
   checkout: Checkout;
@@ -44,7 +44,7 @@ export function CheckoutFulfilmentSection({
             <OptionCard
               key={address.id}
               label={address.recipientName}
-              description={joinDetails(formatPhone(address.recipientPhone), address.addressText)}
+              description={joinLines(formatPhone(address.recipientPhone), address.addressText)}
               isSelected={address.id === choices.addressId}
               onPress={() => selectAddress(address)}
             />

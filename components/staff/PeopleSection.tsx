@@ -20,7 +20,7 @@ import { useEmployees } from '@/hooks/queries/employees';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
-import { formatPersonName, joinDetails } from '@/lib/format';
+import { formatPersonName, joinLines } from '@/lib/format';
 import { EmployeeSection } from './EmployeeSection';
 
 const STATUSES = ['current', 'former'] as const;
@@ -90,7 +90,7 @@ export function PeopleSection({ branchId }: { branchId: string | undefined }): R
             <ListRow
               leading={<Avatar name={name} url={avatarUrl} />}
               title={formatPersonName(name)}
-              subtitle={joinDetails(title, showsBranch && branchName)}
+              subtitle={joinLines(title, showsBranch && branchName)}
               onPress={() => openEmployee(id)}
             />
           </RowHighlight>

@@ -13,6 +13,7 @@ import { SHARE_PERIODS, type SharePeriod, type ShareTotal } from '@/contract/rou
 import { formatVnd } from '@/contract/rules/money';
 import { useMyShares } from '@/hooks/queries/statements';
 import { useSelectedBranch } from '@/hooks/useSelectedBranch';
+import { joinLines } from '@/lib/format';
 import { formatMonthOfYear, formatQuarterOfYear } from '@/lib/format-period';
 
 const PERIODS_PER_PAGE = 4;
@@ -35,7 +36,10 @@ function ShareTotalRow({ total, period, branchId }: ShareTotalRowProps): ReactEl
   return (
     <ListRow
       title={period === 'month' ? formatMonthOfYear(fromMonth) : formatQuarterOfYear(fromMonth)}
-      subtitle={`${t('statements.profitOf', { profitVnd })}\n${t('statements.statementCount', { count: statementCount })}`}
+      subtitle={joinLines(
+        t('statements.profitOf', { profitVnd }),
+        t('statements.statementCount', { count: statementCount }),
+      )}
       trailing={
         <Text variant="strong" tone={shareVnd < 0 ? 'negative' : 'positive'}>
           {formatVnd(shareVnd)}

@@ -7,6 +7,7 @@ import type { BillSummary } from '@/contract/routes/bills';
 import { formatVnd } from '@/contract/rules/money';
 import { formatBillNumber } from '@/contract/rules/till';
 import { formatDateTime } from '@/contract/rules/time';
+import { joinLines } from '@/lib/format';
 
 interface BillRowProps {
   bill: BillSummary;
@@ -19,7 +20,7 @@ export function BillRow({ bill, title, onPress }: BillRowProps): ReactElement {
   return (
     <ListRow
       title={title}
-      subtitle={`${formatBillNumber(bill.number)}\n${formatDateTime(bill.paidAt)}`}
+      subtitle={joinLines(formatBillNumber(bill.number), formatDateTime(bill.paidAt))}
       trailing={
         <View className="items-end">
           <Text variant="strong">{formatVnd(bill.totalVnd)}</Text>

@@ -32,6 +32,16 @@ const FAMILY_NAMES = [
   'Ngô',
   'Dương',
   'Hồ',
+  'Hoàng',
+  'Vũ',
+  'Trương',
+  'Đinh',
+  'Lâm',
+  'Trịnh',
+  'Mai',
+  'Đoàn',
+  'Cao',
+  'Lương',
 ];
 const GIVEN_NAMES = [
   'Hồng Ngọc',

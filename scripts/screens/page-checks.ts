@@ -37,7 +37,9 @@ export function findHorizontalOverflow(page: Page): Promise<string[]> {
     .evaluateAll((textElements) =>
       textElements.flatMap((element) => {
         for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
-          if (getComputedStyle(ancestor).overflowX === 'auto') return [];
+          const { overflowX, flexDirection, touchAction } = getComputedStyle(ancestor);
+          const isDisabledScrollView = flexDirection === 'row' && touchAction === 'none';
+          if (overflowX === 'auto' || isDisabledScrollView) return [];
         }
         const { left, right } = element.getBoundingClientRect();
         const maxRight = Math.min(

@@ -32,7 +32,7 @@ function toFileName(path: string): string {
     .replaceAll('/', '-');
 }
 
-/** Checks and photographs a screen, its sheets and its sections, at each width. */
+/** Checks and saves screenshots of a screen, its sheets and its sections, at each width. */
 export class ScreenInspector {
   private readonly translate: TFunction;
 
@@ -111,7 +111,8 @@ export class ScreenInspector {
       );
       return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
     });
-    if (hiddenHeight === 0) return;
+    const hasDialog = (await page.locator('[aria-modal]').count()) > 0;
+    if (hiddenHeight === 0 || hasDialog) return;
     await page.setViewportSize({
       width,
       height: Math.min(MAX_SCREENSHOT_HEIGHT, VIEWPORT_HEIGHT + hiddenHeight),

@@ -1,6 +1,6 @@
 // Opens every screen of every test login on the sample chain, saves it to screenshots/ and reports its defects.
 // Filters, each repeatable: --login partner, --language vi, --width 360, --path finance (part of a deep link).
-// --full-height photographs what would scroll. --keep-database reuses the sample chain between runs of one day.
+// --full-height also captures what would scroll. --keep-database reuses the sample chain between runs of one day.
 import { parseArgs } from 'node:util';
 import { type Browser, chromium } from '@playwright/test';
 import { toInstant, toLocalDate } from '@/contract/rules/time';

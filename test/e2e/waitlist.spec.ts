@@ -26,7 +26,7 @@ test('a waiting customer opens the freed slot in one tap', async ({ openApp, spa
   await pressButton(page, /A time has opened up/);
   await pressButton(page, 'Confirm · Tue 02/03, 09:00');
 
-  await expect(findText(page, '09:00–10:00 · Senlam Bến Thành')).toBeVisible();
+  await expect(findText(page, '09:00–10:00 Senlam Bến Thành')).toBeVisible();
 });
 
 test('a full day is booked at another branch of the city', async ({ openApp, spa, server }) => {
@@ -39,5 +39,5 @@ test('a full day is booked at another branch of the city', async ({ openApp, spa
   await chooseOption(page, /^10:00$/);
   await pressButton(page, 'Confirm · Tue 02/03, 10:00');
 
-  await expect(findText(page, '10:00–11:00 · Senlam Thảo Điền')).toBeVisible();
+  await expect(findText(page, '10:00–11:00 Senlam Thảo Điền')).toBeVisible();
 });

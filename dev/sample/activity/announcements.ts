@@ -36,7 +36,7 @@ const POSTS: PlannedPost[] = [
     daysAgo: 1,
     bannerHue: 205,
     title: 'Đào tạo máy triệt lông thế hệ mới',
-    body: 'Hội sở tổ chức hai buổi đào tạo về máy diode laser mới trong tháng tới. Giờ học được tính là giờ làm.\n\nKỹ thuật viên đăng ký với quản lý chi nhánh trước cuối tuần này.',
+    body: 'Trụ sở tổ chức hai buổi đào tạo về máy diode laser mới trong tháng tới. Giờ học được tính là giờ làm.\n\nKỹ thuật viên đăng ký với quản lý chi nhánh trước cuối tuần này.',
   },
 ];
 

@@ -70,6 +70,13 @@ export function scheduleCourseActivity(timeline: Timeline, chain: SampleChain): 
       servingBranch: getCyclicItem(branches, 1),
       daysAgo: 66,
     },
+    {
+      customer: getCyclicItem(mainBranch.appCustomers, 3),
+      plan: coursePlans.underarms,
+      sellingBranch: mainBranch,
+      servingBranch: mainBranch,
+      daysAgo: 4,
+    },
     ...branches.map((branch) => ({
       customer: getCyclicItem(branch.appCustomers, 0),
       plan: coursePlans.acne,

@@ -28,7 +28,7 @@ export default {
     Appointments: 'Lịch hẹn của tôi',
     Courses: 'Liệu trình của tôi',
     Orders: 'Đơn hàng của tôi',
-    Receipts: 'Phiếu thu',
+    Receipts: 'Biên nhận',
     Addresses: 'Địa chỉ',
     NotificationSettings: 'Cài đặt thông báo',
     Privacy: 'Quyền riêng tư',

@@ -24,7 +24,7 @@ export default {
     pending: 'Đã đặt lịch',
     confirmed: 'Xác nhận lịch',
     in_service: 'Bắt đầu dịch vụ',
-    completed: 'Hoàn thành dịch vụ',
+    completed: 'Đã làm xong',
     cancelled: 'Hủy lịch',
     no_show: 'Khách không đến',
     moved: 'Đổi giờ',

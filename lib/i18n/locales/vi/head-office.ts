@@ -119,7 +119,7 @@ export default {
       payslip_reopened: 'Mở lại phiếu lương',
       bill_discounted: 'Giảm giá hóa đơn',
       refund_issued: 'Hoàn tiền',
-      cash_closed: 'Chốt quỹ',
+      cash_closed: 'Chốt két',
       bank_account_changed: 'Đổi tài khoản ngân hàng',
       course_extended: 'Gia hạn liệu trình',
       royalty_rate_changed: 'Đặt tỷ lệ phí nhượng quyền',

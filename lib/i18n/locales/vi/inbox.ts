@@ -26,7 +26,7 @@ export default {
     waitlist: 'Có chỗ trống cho lịch chờ',
     course: 'Liệu trình',
     order: 'Đơn hàng',
-    bill: 'Hóa đơn',
+    bill: 'Biên nhận',
     points: 'Điểm thưởng',
     news: 'Tin nội bộ',
     leave: 'Đơn nghỉ của tôi',

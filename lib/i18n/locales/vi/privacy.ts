@@ -6,7 +6,7 @@ export default {
   policy: {
     stored: {
       title: 'Senlam lưu những gì',
-      body: 'Số điện thoại, họ tên và những gì bạn tự thêm: ngày sinh, ảnh, e-mail, địa chỉ. Lịch hẹn, đơn hàng, phiếu thu, liệu trình, điểm thưởng và ghi chú của chi nhánh để phục vụ bạn. Ghi chú điều trị chỉ được lưu khi bạn đồng ý. Với nhân viên, có thêm thông tin công việc, nghỉ phép và lương. Thông tin thẻ được gửi thẳng đến đơn vị thanh toán, Senlam không nhận được.',
+      body: 'Số điện thoại, họ tên và những gì bạn tự thêm: ngày sinh, ảnh, e-mail, địa chỉ. Lịch hẹn, đơn hàng, biên nhận, liệu trình, điểm thưởng và ghi chú của chi nhánh để phục vụ bạn. Ghi chú điều trị chỉ được lưu khi bạn đồng ý. Với nhân viên, có thêm thông tin công việc, nghỉ phép và lương. Thông tin thẻ được gửi thẳng đến đơn vị thanh toán, Senlam không nhận được.',
     },
     readers: {
       title: 'Ai xem được',

@@ -34,7 +34,7 @@ export default {
     appointments: { title: 'Lịch hẹn', open: '{{count}} lịch chưa hoàn tất', done: 'Đã hoàn tất hết' },
     payments: { title: 'Thanh toán', open: '{{count}} buổi chưa thu tiền', done: 'Đã thu đủ' },
     cash: {
-      title: 'Chốt quỹ',
+      title: 'Chốt két',
       open: '{{count}} ngày chưa chốt, từ {{date, date}}',
       done: 'Đã chốt đủ các ngày',
     },
