@@ -7,6 +7,15 @@ export const financeModule = {
   handlers: { ...entryHandlers, ...reportHandlers },
   ledgerChecks: [
     {
+      name: 'monthly income and expense',
+      selectMismatches: sql`
+        select branch_id, month,
+          coalesce(sum(amount_vnd) filter (where kind = 'income'), 0) as income_vnd,
+          coalesce(sum(amount_vnd) filter (where kind = 'expense'), 0) as expense_vnd
+        from finance_totals group by 1, 2
+        except select branch_id, month, income_vnd, expense_vnd from finance_month_totals`,
+    },
+    {
       name: 'monthly finance totals',
       selectMismatches: sql`
         select branch_id, month, kind, category, ledger.amount_vnd as ledger_vnd, total.amount_vnd as total_vnd

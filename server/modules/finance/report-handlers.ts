@@ -12,11 +12,7 @@ import { matchIndividualPay, selectReportedCategory } from './individual-pay';
 import { matchReportBranch } from './report-scope';
 import { getTopSellers } from './top-sellers';
 
-const SUM_BY_KIND = sql`
-  sum(amount_vnd) filter (where kind = 'income') as income_vnd,
-  sum(amount_vnd) filter (where kind = 'expense') as expense_vnd`;
-
-/** Reads the columns of SUM_BY_KIND from the outer-joined alias `total`. */
+/** Reads income_vnd and expense_vnd from the outer-joined alias `total`. */
 const TOTAL_COLUMNS = sql`
   coalesce(total.income_vnd, 0) as income_vnd,
   coalesce(total.expense_vnd, 0) as expense_vnd,
@@ -31,7 +27,7 @@ export const reportHandlers: Handlers<typeof financeReportRoutes> = {
         select to_char(first_day, 'YYYY-MM') as month
         from generate_series(${`${from}-01`}::timestamp, ${`${to}-01`}::timestamp, '1 month') first_day) months
       left join (
-        select month, ${SUM_BY_KIND} from finance_totals
+        select month, sum(income_vnd) as income_vnd, sum(expense_vnd) as expense_vnd from finance_month_totals
         where month between ${from} and ${to} and ${matchReportBranch(scope, sql`branch_id`, input)}
         group by month) total using (month)
       order by month`);
@@ -57,8 +53,7 @@ export const reportHandlers: Handlers<typeof financeReportRoutes> = {
     const branches = await db.queryRows<BranchTotals>(sql`
       select b.id, b.name, ${TOTAL_COLUMNS}
       from branches b
-      cross join lateral (
-        select ${SUM_BY_KIND} from finance_totals where branch_id = b.id and month = ${input.month}) total
+      left join finance_month_totals total on total.branch_id = b.id and total.month = ${input.month}
       where ${matchReportBranch(scope, sql`b.id`, input)}
       order by profit_vnd desc, b.search_name`);
     return toSinglePage(branches);
