@@ -1,3 +1,4 @@
+import { useMyAddresses } from '@/hooks/queries/addresses';
 import { useMySchedule } from '@/hooks/queries/appointments';
 import { useBranches } from '@/hooks/queries/catalog';
 import { useMyPayslips } from '@/hooks/queries/payslips';
@@ -11,6 +12,8 @@ export function CustomerOfflinePreload(): null {
   useBranches({});
   useProducts({});
   useMyPointEntries({});
+  // Checkout needs the addresses before it can make its own two requests.
+  useMyAddresses({});
   return null;
 }
 

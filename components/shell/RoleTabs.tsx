@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { CustomerTabParams, EmployeeTabParams, ManageTabParams } from '@/lib/navigation';
 import { TabBar } from './TabBar';
+
+// Already on for phones. Without it a browser keeps inactive tabs painted and reachable by keyboard.
+enableScreens();
 
 const Tabs = createBottomTabNavigator();
 
@@ -17,10 +21,12 @@ export interface TabDefinition {
 export function RoleTabs({ tabs }: { tabs: readonly TabDefinition[] }): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  // The first tab renders alone. The others follow in the background, so that a first visit mounts nothing.
+  const isLazy = useDeferredValue(false, true);
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, lazy: isLazy, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       {tabs.map(({ name, icon: TabIcon, component }) => (
         <Tabs.Screen
