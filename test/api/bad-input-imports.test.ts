@@ -80,7 +80,7 @@ test.each(IMPORT_KINDS)('the %s file without a bad cell is imported', async (kin
   expect(await commitImport(kind, {})).toMatchObject({ isRefused: false, hasWritten: true });
 });
 
-test.each(IMPORT_KINDS)('a bad cell in a %s file gives no 5xx, delay or partial write', async (kind) => {
+test.each(IMPORT_KINDS)('a bad cell in the %s file gives no 5xx, delay or partial write', async (kind) => {
   const outcomes = [];
   for (const field of listImportFields(kind)) {
     for (const cell of BAD_CELLS) {

@@ -7,7 +7,6 @@ test('kills, cut connections and gateway faults break no invariant', { timeout: 
     seed: '1',
     minOperationCount: 600,
     minKillCount: 3,
-    loadTimeoutMs: 60_000,
     waitsForSweep: false,
   });
   expect(violations).toEqual([]);

@@ -11,7 +11,6 @@ runMain(async () => {
     seed,
     minOperationCount: 10_000,
     minKillCount: 20,
-    loadTimeoutMs: 600_000,
     waitsForSweep: true,
   }).finally(dropTestDatabases);
 

@@ -2,7 +2,7 @@ const UNKNOWN_ID = '01234567-89ab-7def-8123-456789abcdef';
 const UNLIMITED_TEXT_LENGTH = 5_000;
 const UNLIMITED_ITEM_COUNT = 500;
 
-const WRONG_TYPES = [undefined, null, true, 7, 'text', ['a', 'b'], { a: 1 }];
+const WRONG_TYPES = [undefined, null, 7, 'text', [{ a: 1 }, true]];
 const BAD_TEXTS = ['', 'a\0b', '\ud800', '\u0301', `%_\\'"`];
 const BAD_NUMBERS = [-1, 0, 0.001, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308];
 

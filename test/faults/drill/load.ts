@@ -1,11 +1,11 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { type Cluster, PROCESS_INDEXES } from '../support/cluster';
-import { createRandom } from '../support/random';
+import { createRandom, type Random } from '../support/random';
+import { waitUntil } from '../support/timeouts';
 import { createRetryingSender, type Operation } from './retrying-client';
 import { SCENARIOS } from './scenarios';
 
 const USER_COUNT = 16;
-const MAX_FAULT_INTERVAL_MS = 800;
+const PROGRESS_TIMEOUT_MS = 120_000;
 const CUTS_PER_KILL = 2;
 
 export interface LoadOptions {
@@ -13,15 +13,13 @@ export interface LoadOptions {
   seed: string;
   minOperationCount: number;
   minKillCount: number;
-  loadTimeoutMs: number;
 }
 
 /** Runs the scenarios concurrently, while it cuts connections and kills processes, until both minimums are met. */
 export async function runLoadWithFaults(cluster: Cluster, chain, options: LoadOptions) {
-  const { seed, minOperationCount, minKillCount, loadTimeoutMs } = options;
+  const { seed, minOperationCount, minKillCount } = options;
   const operations: Operation[] = [];
   const sendRequest = createRetryingSender(cluster, createRandom(`${seed}:client`), operations);
-  const deadline = Date.now() + loadTimeoutMs;
   const errors: unknown[] = [];
   let killCount = 0;
   let cutConnectionCount = 0;
@@ -38,17 +36,22 @@ export async function runLoadWithFaults(cluster: Cluster, chain, options: LoadOp
     }
   }
 
+  /** Faults are spaced by operations instead of time, so that their density is the same on any machine. */
+  function waitForNextFault(random: Random) {
+    const meanInterval = Math.floor(minOperationCount / minKillCount / (CUTS_PER_KILL + 1));
+    const targetCount = operations.length + random.nextInteger(1, 2 * meanInterval);
+    const isDue = () => operations.length >= targetCount || !isRunning();
+    return waitUntil(`${targetCount} operations`, PROGRESS_TIMEOUT_MS, isDue);
+  }
+
   async function injectFaults() {
     const random = createRandom(`${seed}:faults`);
     while (isRunning()) {
-      if (Date.now() > deadline) {
-        throw new Error(`loadTimeoutMs of ${loadTimeoutMs} passed after ${operations.length} operations`);
-      }
       for (let cutIndex = 0; cutIndex < CUTS_PER_KILL; cutIndex += 1) {
-        await delay(random.nextInteger(0, MAX_FAULT_INTERVAL_MS));
+        await waitForNextFault(random);
         cutConnectionCount += await cluster.cutConnections(random.pickItem(PROCESS_INDEXES));
       }
-      await delay(random.nextInteger(0, MAX_FAULT_INTERVAL_MS));
+      await waitForNextFault(random);
       const processIndex = random.pickItem(PROCESS_INDEXES);
       await cluster.killProcess(processIndex);
       killCount += 1;
