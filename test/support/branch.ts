@@ -1,5 +1,6 @@
 import { toInstant } from '@/contract/rules/time';
-import { type TestServer, TODAY, TOMORROW } from './test-server';
+import { TODAY, TOMORROW } from './test-data';
+import type { TestServer } from './test-server';
 
 /** A branch open 09:00–21:00 with one signed-in person per role, and a 60-minute service at 450,000 ₫. */
 export async function createStaffedBranch(

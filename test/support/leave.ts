@@ -1,4 +1,4 @@
-import { TOMORROW } from './test-server';
+import { TOMORROW } from './test-data';
 
 /** The input of `createLeaveRequest`: annual leave for tomorrow, unless overridden. */
 export function buildLeaveRequest({ startDate = TOMORROW, endDate = startDate, ...fields } = {}) {

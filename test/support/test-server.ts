@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { runOnce } from 'graphile-worker';
-import { addMinutes, toInstant } from '@/contract/rules/time';
+import { addMinutes } from '@/contract/rules/time';
 import { createDatabase, dropDatabase } from '@/dev/local-database';
 import { runSweeps } from '@/server/jobs/sweep';
 import { findLedgerMismatches } from '@/server/jobs/verify';
@@ -13,17 +13,9 @@ import { findOrCreateUser } from '@/server/modules/people/users';
 import { parseSettings, serverSettingsSchema } from '@/server/settings';
 import { startApi } from '@/server/start-server';
 import { createApiClient } from './api-client';
+import { createPhone, START_TIME } from './test-data';
 
-/** Every test server's clock starts on this Monday, at 08:00 in Vietnam, and moves only when told. */
-export const TODAY = '2027-03-01';
-export const TOMORROW = '2027-03-02';
-export const START_TIME = toInstant(TODAY, '08:00');
-
-let phoneCount = 0;
-export function createPhone() {
-  phoneCount += 1;
-  return `+8491${String(phoneCount).padStart(7, '0')}`;
-}
+export * from './test-data';
 
 export async function createTestDatabase() {
   const templateName = process.env.TEST_TEMPLATE_DATABASE;
