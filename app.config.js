@@ -1,3 +1,4 @@
+const { withPlugins } = require('expo/config-plugins');
 const defaultTexts = require('./assets/native-texts/vi.json').ios;
 
 const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
@@ -23,7 +24,6 @@ const permissionPlugins = [
   ],
 ];
 
-// Prebuild fails with these plugins unless Firebase's configuration files are given.
 const firebasePlugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
@@ -33,6 +33,16 @@ const firebasePlugins = [
   ],
 ];
 
+/** Firebase's plugins always change both platforms, and fail prebuild on one that has no `googleServicesFile`. */
+function withFirebaseWhereConfigured(config) {
+  const unconfiguredPlatforms = ['ios', 'android'].filter((platform) => !config[platform].googleServicesFile);
+  const unchangedMods = Object.fromEntries(
+    unconfiguredPlatforms.map((platform) => [platform, { ...config.mods?.[platform] }]),
+  );
+  const firebaseConfig = withPlugins(config, firebasePlugins);
+  return { ...firebaseConfig, mods: { ...firebaseConfig.mods, ...unchangedMods } };
+}
+
 module.exports = ({ config }) => ({
   ...config,
   ios: { ...config.ios, googleServicesFile: iosFirebaseFile },
@@ -40,7 +50,7 @@ module.exports = ({ config }) => ({
   plugins: [
     ...config.plugins,
     ...permissionPlugins,
-    ...(androidFirebaseFile || iosFirebaseFile ? firebasePlugins : []),
+    ...(androidFirebaseFile || iosFirebaseFile ? [withFirebaseWhereConfigured] : []),
   ],
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
 });

@@ -1,10 +1,8 @@
-import { Platform } from 'react-native';
 import { type CrashReporter, scrubError } from './crash-reporter';
 
 type CrashlyticsSdk = typeof import('@react-native-firebase/crashlytics');
 
-async function loadCrashlytics(): Promise<CrashlyticsSdk | null> {
-  if (Platform.OS === 'web') return null;
+async function loadCrashlytics(): Promise<CrashlyticsSdk> {
   const sdk = await import('@react-native-firebase/crashlytics');
 
   // Creating the instance installs Crashlytics' handler for uncaught errors; the wrapper scrubs what reaches it.

@@ -1,0 +1,2 @@
+/** The web app writes no files. */
+export async function deleteCachedFiles(): Promise<void> {}
