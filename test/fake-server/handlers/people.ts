@@ -64,7 +64,14 @@ export const peopleHandlers: Handlers = {
     const branchName = getRecord(store.branches, branchId).name;
     const user = findOrCreateUser(store, input);
     grantRole(store, user, { role: 'employee', branchId, job });
-    const employee = { ...input, ...user, userId: user.id, branchName, endDate: null, correctableUntil: null };
+    const employee = {
+      ...input,
+      ...user,
+      userId: user.id,
+      branchName,
+      endDate: null,
+      correctableUntil: null,
+    };
     store.employees.push(employee);
     return employee;
   },
