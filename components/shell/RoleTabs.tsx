@@ -2,13 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ComponentType, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { CustomerTabParams, EmployeeTabParams, ManageTabParams } from '@/lib/navigation';
 import { TabBar } from './TabBar';
 
 // Already on for phones. Without it a browser keeps inactive tabs painted and reachable by keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 
