@@ -1,8 +1,9 @@
 import { ApiError, createFieldError } from '@/contract/api-error';
 import { getUnbookedPart } from '@/contract/rules/courses';
-import { formatDate, toLocalDate } from '@/contract/rules/time';
+import { addDays, formatDate, toLocalDate } from '@/contract/rules/time';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
+import { matchDue } from '@/server/jobs/match-due';
 import { createRowSweep } from '@/server/jobs/sweep';
 import { recordAudit } from '../audit/audit-log';
 import { postFinanceEntry } from '../finance/ledger';
@@ -40,7 +41,8 @@ async function expireUnbookedSessions(tx: Transaction, courseId: string): Promis
 }
 
 export const expireDueCourses = createRowSweep(
-  (now) => sql`select id from courses where sessions_open > 0 and expires_on < ${toLocalDate(now)}`,
+  (now) =>
+    sql`select id from courses where sessions_open > 0 and ${matchDue(sql`expires_on`, addDays(toLocalDate(now), -1))}`,
   expireUnbookedSessions,
 );
 

@@ -1,4 +1,5 @@
 import { sql } from '@/server/db/sql';
+import { matchDue } from '@/server/jobs/match-due';
 import { createRowSweep } from '@/server/jobs/sweep';
 import type { ServerModule } from '@/server/module';
 import { pointsHandlers } from './handlers';
@@ -6,7 +7,7 @@ import { expirePoints } from './ledger';
 
 const expireDuePoints = createRowSweep(
   (now) =>
-    sql`select distinct customer_id as id from point_lots where remaining > 0 and expires_at <= ${now}`,
+    sql`select distinct customer_id as id from point_lots where remaining > 0 and ${matchDue(sql`expires_at`, now)}`,
   expirePoints,
 );
 
