@@ -28,7 +28,7 @@ const TOAST_STYLE = {
 } as const;
 
 // Clears the tab bar, or a screen's pinned button.
-const TOAST_INSETS = { bottom: 104 };
+const TOAST_INSETS = { bottom: 80 };
 
 function SessionGate(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });

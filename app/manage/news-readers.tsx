@@ -9,7 +9,7 @@ import { SegmentedTabs } from '@/components/ui/segmented-tabs';
 import { Text } from '@/components/ui/text';
 import { formatDateTime } from '@/contract/rules/time';
 import { useNewsPost, useNewsReaders } from '@/hooks/queries/news';
-import { joinDetails } from '@/lib/format';
+import { joinLines } from '@/lib/format';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function NewsReadersScreen({ route }: ScreenProps<'NewsReaders'>): ReactElement {
@@ -42,7 +42,7 @@ export function NewsReadersScreen({ route }: ScreenProps<'NewsReaders'>): ReactE
           <ListRow
             leading={<Avatar name={name} url={avatarUrl} />}
             title={name}
-            subtitle={joinDetails(isChainWide && branchName, readAt && formatDateTime(readAt))}
+            subtitle={joinLines(isChainWide && branchName, readAt && formatDateTime(readAt))}
           />
         )}
         empty={{ icon: Users, title: t(`news.readers.empty.${filter}`) }}

@@ -7,6 +7,7 @@ import type { Appointment } from '@/contract/routes/appointments';
 import { isAwaitingService } from '@/contract/rules/appointment-status';
 import { toLocalDate, toLocalTime } from '@/contract/rules/time';
 import { formatPersonName, formatShortDate, joinDetails, joinLines } from '@/lib/format';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { AppointmentStatusPill } from './AppointmentStatusPill';
 
 export interface StaffAppointmentProps {
@@ -23,12 +24,13 @@ export function StaffAppointmentRow({
 }: StaffAppointmentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOwn = useSessionStore((state) => state.session?.userId) === appointment.therapistId;
   const { id, startAt, customerName, serviceName, therapistName, status, checkedInAt } = appointment;
   const details = joinDetails(
     showsDate && formatShortDate(toLocalDate(startAt)),
     serviceName,
     appointment.courseId && t('courses.course'),
-    getShortName(therapistName),
+    !isOwn && getShortName(therapistName),
     checkedInAt && isAwaitingService(status) && t('booking.events.checked_in'),
   );
   return (

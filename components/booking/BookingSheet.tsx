@@ -63,7 +63,7 @@ export function BookingSheet({
         <>
           {service && (
             <Text tone="secondary">
-              {joinDetails(service.name, t('common.duration.minutes', { count: service.durationMin }))}
+              {joinDetails(service.name, t('common.minutes', { count: service.durationMin }))}
             </Text>
           )}
           <CourseSwitchRow choice={courseChoice} />

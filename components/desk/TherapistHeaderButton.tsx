@@ -10,6 +10,7 @@ import { ValueRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { BoardColumn } from '@/contract/routes/desk';
+import { useRota } from '@/hooks/queries/rota';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatPersonName, formatTimeRange } from '@/lib/format';
 
@@ -23,6 +24,7 @@ interface TherapistHeaderButtonProps {
 export function TherapistHeaderButton({ column, date, width }: TherapistHeaderButtonProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const absences = useRota(sheet.isOpen ? { id: column.therapistId } : null).data?.absences ?? [];
   const name = formatPersonName(column.therapistName);
   return (
     <>
@@ -50,7 +52,7 @@ export function TherapistHeaderButton({ column, date, width }: TherapistHeaderBu
               />
             ))}
           </RowGroup>
-          <OffSickButton employeeId={column.therapistId} name={name} date={date} />
+          <OffSickButton employeeId={column.therapistId} name={name} date={date} absences={absences} />
         </Sheet>
       )}
     </>

@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { WriteButton } from '@/components/ui/write-button';
 import type { HandoverCounts } from '@/contract/routes/absences';
 import type { Absence } from '@/contract/routes/rota';
-import { useCreateAbsence, useRota } from '@/hooks/queries/rota';
+import { useCreateAbsence } from '@/hooks/queries/rota';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useNow';
 import { showSuccess } from '@/lib/toast';
@@ -48,15 +48,15 @@ function OffSickDialog({ employeeId, name, date, onClose }: SickDay & { onClose(
 
 /** Marks a therapist off sick on `date`, or undoes that. Renders nothing for a past date. */
 export function OffSickButton({
+  absences,
   className,
   ...sickDay
-}: SickDay & { className?: string }): ReactElement | null {
+}: SickDay & { absences: readonly Absence[]; className?: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { employeeId, name, date } = sickDay;
+  const { name, date } = sickDay;
   const today = useToday();
   const sickDialog = useDisclosure();
   const [absenceToRemove, setAbsenceToRemove] = useState<Absence | null>(null);
-  const absences = useRota({ id: employeeId }).data?.absences ?? [];
   if (date < today) return null;
 
   const sickness = absences.find(

@@ -115,7 +115,7 @@ export function RotaCard({ rota }: { rota: Rota }): ReactElement {
           onPress={absenceSheet.open}
           className="grow"
         />
-        <OffSickButton employeeId={id} name={name} date={today} className="grow" />
+        <OffSickButton employeeId={id} name={name} date={today} absences={rota.absences} className="grow" />
       </View>
       {absenceSheet.isOpen && <AbsenceSheet rota={rota} onClose={absenceSheet.close} />}
     </Card>

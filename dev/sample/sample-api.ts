@@ -24,10 +24,17 @@ export interface SampleApi {
   stop(): Promise<void>;
 }
 
+/** An interrupted load is discarded, so its many commits need not wait for the disk. */
+function addLoadOptions(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '-c jit=off -c synchronous_commit=off');
+  return url.toString();
+}
+
 /** A client of the real API, with a clock that the loader sets. */
 export async function startSampleApi(databaseUrl: string, startTime: Date): Promise<SampleApi> {
   let now = startTime;
-  const server = await startIsolatedApi(databaseUrl, () => now);
+  const server = await startIsolatedApi(addLoadOptions(databaseUrl), () => now);
   const { database } = server.services;
   const httpClient = createHttpClient({
     baseURL: server.url,

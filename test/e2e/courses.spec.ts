@@ -41,6 +41,7 @@ test('a course bought at one branch is used at two and refuses a fourth visit', 
   await chooseOption(page, 'Senlam Thảo Điền');
   await confirmTime(page, '12:00');
   await pressButton(page, 'Back');
+  await expect(findText(page, '2 booked')).toBeVisible();
   await pressButton(page, 'Book the next visit');
   await confirmTime(page, '14:00');
   await expect(findText(page, 'Already paid: 333.334')).toBeVisible();

@@ -70,7 +70,8 @@ test('a customer sets their birthday from the calendar', async ({ openApp, spa }
   await saveScreenshot(page, 'profile-birthday');
   await page.getByLabel('02/03/1995').click();
   await pressButton(page, 'Save');
-  await expect(findText(page, '· 02/03/1995')).toBeVisible();
+  await expect(findText(page, 'My appointments')).toBeVisible();
+  await expect(findText(page, '02/03/1995')).toBeVisible();
 });
 
 test('leaving a changed form asks first', async ({ openApp, spa }) => {
