@@ -11,7 +11,7 @@ export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps
 
 /** An area's screens. `path` is the deep link; a screen exists only for users whom `access` admits. */
 export type ScreenTable<Params> = {
-  [Name in keyof Params & keyof StackParams]?: {
+  [Name in keyof Params & keyof StackParams]: {
     component: ComponentType<ScreenProps<Name>>;
     path: string;
     access: readonly Actor[];

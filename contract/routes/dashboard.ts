@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { ACCESS } from '../access';
-import type { ErrorTable } from '../problem';
 import type { RouteTable } from '../route';
 import { createPageSchema, dateSchema, emptySchema, idSchema, pageInputSchema } from '../schemas';
 import { appointmentSchema } from './appointments';
@@ -36,8 +35,6 @@ const branchStockSchema = z.object({
   lowStockCount: z.int(),
 });
 export type BranchStock = z.output<typeof branchStockSchema>;
-
-export const dashboardErrors = {} as const satisfies ErrorTable;
 
 export const dashboardRoutes = {
   getDashboard: {

@@ -9,7 +9,7 @@ import { authErrors, authRoutes } from './auth';
 import { catalogRoutes } from './catalog';
 import { coursesErrors, coursesRoutes } from './courses';
 import { customersErrors, customersRoutes } from './customers';
-import { dashboardErrors, dashboardRoutes } from './dashboard';
+import { dashboardRoutes } from './dashboard';
 import { deskErrors, deskRoutes } from './desk';
 import { employeesErrors, employeesRoutes } from './employees';
 import { exportsErrors, exportsRoutes } from './exports';
@@ -25,7 +25,7 @@ import { ordersErrors, ordersRoutes } from './orders';
 import { payrollErrors, payrollRoutes } from './payroll';
 import { pointsErrors, pointsRoutes } from './points';
 import { profileRoutes } from './profile';
-import { promotionsErrors, promotionsRoutes } from './promotions';
+import { promotionsRoutes } from './promotions';
 import { rolesErrors, rolesRoutes } from './roles';
 import { rotaErrors, rotaRoutes } from './rota';
 import { slotsRoutes } from './slots';
@@ -81,7 +81,6 @@ export const ERROR_STATUSES = {
   ...absencesErrors,
   ...notificationsErrors,
   ...financeErrors,
-  ...promotionsErrors,
   ...mediaErrors,
   ...newsErrors,
   ...ordersErrors,
@@ -91,7 +90,6 @@ export const ERROR_STATUSES = {
   ...rotaErrors,
   ...payrollErrors,
   ...customersErrors,
-  ...dashboardErrors,
   ...deskErrors,
   ...tillErrors,
   ...coursesErrors,

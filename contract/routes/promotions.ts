@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { ACCESS } from '../access';
 import { LIMITS } from '../limits';
-import type { ErrorTable } from '../problem';
 import type { RouteTable } from '../route';
 import { findPromotionIssue } from '../rules/promotions';
 import {
@@ -40,8 +39,6 @@ const promotionSchema = promotionFieldsSchema.extend({
   itemNames: z.array(z.string()),
 });
 export type Promotion = z.output<typeof promotionSchema>;
-
-export const promotionsErrors = {} as const satisfies ErrorTable;
 
 export const promotionsRoutes = {
   listPromotions: {

@@ -3,7 +3,6 @@ import { addDays, addMinutes, type Instant, toLocalDate } from './time';
 
 export const BOOKING_LEAD_MINUTES = 30;
 export const BOOKING_WINDOW_DAYS = 60;
-export const MAX_FUTURE_APPOINTMENTS = 3;
 const CHANGE_CUTOFF_MINUTES = 120;
 
 // A walk-in seated "now" is a few minutes in the past by the time the desk has typed their name.

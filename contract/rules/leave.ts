@@ -117,3 +117,12 @@ export function checkLeaveTransition(
   const hasBegun = request.status === 'approved' && getLeaveRange(request).startAt <= now;
   return hasBegun ? 'invalid_transition' : null;
 }
+
+/** `balance` drops on approval; `remaining` also counts pending days, and limits new requests. */
+export function calculateLeaveBalance(days: { allowance: number; approved: number; pending: number }): {
+  balance: number;
+  remaining: number;
+} {
+  const balance = days.allowance - days.approved;
+  return { balance, remaining: balance - days.pending };
+}

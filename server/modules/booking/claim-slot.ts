@@ -1,11 +1,11 @@
 import { ApiError } from '@/contract/api-error';
 import type { Appointment } from '@/contract/routes/appointments';
+import { assertBookingLimit } from '@/contract/rules/booking-limit';
 import {
   type Booker,
   BOOKING_LEAD_MINUTES,
   BOOKING_WINDOW_DAYS,
   checkStartTime,
-  MAX_FUTURE_APPOINTMENTS,
 } from '@/contract/rules/booking-window';
 import { findFreeTherapistIds, toEpochMinute } from '@/contract/rules/slots';
 import { addMinutes, MINUTE_MS, toEpochMs, toLocalDate } from '@/contract/rules/time';
@@ -66,9 +66,7 @@ export async function claimSlot(tx: Transaction, request: SlotRequest): Promise<
     : checkStartTime({ startAt, openTime: calendar.openTime, booker, now: tx.now });
   if (refusal)
     throw new ApiError(refusal, { leadMinutes: BOOKING_LEAD_MINUTES, windowDays: BOOKING_WINDOW_DAYS });
-  if (startAt > tx.now && futureCount >= MAX_FUTURE_APPOINTMENTS) {
-    throw new ApiError('too_many_appointments', { limit: MAX_FUTURE_APPOINTMENTS });
-  }
+  if (startAt > tx.now) assertBookingLimit(futureCount);
 
   const [therapistId] = findFreeTherapistIds(calendar, startAt, calendar.durationMin);
   if (!therapistId) throw new ApiError('slot_taken');

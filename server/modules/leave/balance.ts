@@ -1,6 +1,6 @@
 import { ApiError } from '@/contract/api-error';
 import type { LeaveBalance } from '@/contract/routes/leave';
-import { getYear } from '@/contract/rules/leave';
+import { calculateLeaveBalance, getYear } from '@/contract/rules/leave';
 import { toLocalDate } from '@/contract/rules/time';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
@@ -21,6 +21,5 @@ export async function getLeaveBalance(
   // The employee role can be granted before the employment is entered.
   if (!totals) throw new ApiError('no_employment');
 
-  const balance = totals.allowance - totals.approved;
-  return { year, ...totals, balance, remaining: balance - totals.pending };
+  return { year, ...totals, ...calculateLeaveBalance(totals) };
 }

@@ -8,12 +8,12 @@ import {
   getAppointmentActors,
   isAwaitingService,
 } from '@/contract/rules/appointment-status';
+import { assertBookingLimit } from '@/contract/rules/booking-limit';
 import {
   BOOKING_LEAD_MINUTES,
   BOOKING_WINDOW_DAYS,
   type Booker,
   checkStartTime,
-  MAX_FUTURE_APPOINTMENTS,
 } from '@/contract/rules/booking-window';
 import { findFreeTherapistIds } from '@/contract/rules/slots';
 import { addMinutes, toLocalDate } from '@/contract/rules/time';
@@ -54,8 +54,7 @@ function assertBelowBookingLimit(store: Store, customerId: string): void {
   const futureAppointments = filterRecords(store.appointments, { customerId }).filter(
     ({ status, startAt }) => isAwaitingService(status) && startAt > store.timestamp,
   );
-  if (futureAppointments.length >= MAX_FUTURE_APPOINTMENTS)
-    throw new ApiError('too_many_appointments', { limit: MAX_FUTURE_APPOINTMENTS });
+  assertBookingLimit(futureAppointments.length);
 }
 
 function getActors(scope: Scope, appointment: Appointment) {

@@ -3,6 +3,7 @@ import { ApiError } from '@/contract/api-error';
 import type { ParsedInput } from '@/contract/routes';
 import type { LeaveBalance, LeaveRequest } from '@/contract/routes/leave';
 import {
+  calculateLeaveBalance,
   checkLeaveTransition,
   getEarliestLeaveDate,
   getLeaveActor,
@@ -32,10 +33,8 @@ function getLeaveBalance(
     return sumBy(filterRecords(costs, { year }), (cost) => cost.days);
   }
   const allowance = getRecord(store.employees, employeeId).annualLeaveDays;
-  const approved = countDays('approved');
-  const pending = countDays('pending');
-  const balance = allowance - approved;
-  return { year, allowance, approved, pending, balance, remaining: balance - pending };
+  const totals = { allowance, approved: countDays('approved'), pending: countDays('pending') };
+  return { year, ...totals, ...calculateLeaveBalance(totals) };
 }
 
 function assertRequestAllowed(

@@ -44,5 +44,4 @@ export default {
     hasService: { title: 'Add a service', hint: 'Its duration and price' },
     hasTherapist: { title: 'Add a therapist', hint: 'By their phone number' },
   },
-  errors: {},
 };

@@ -128,5 +128,4 @@ export default {
     },
   },
   fieldErrors: { discount_without_items: 'Choose the services or products that the discount applies to.' },
-  errors: {},
 };

@@ -46,5 +46,4 @@ export default {
     hasService: { title: 'Thêm dịch vụ', hint: 'Thời lượng và giá' },
     hasTherapist: { title: 'Thêm kỹ thuật viên', hint: 'Bằng số điện thoại' },
   },
-  errors: {},
 } satisfies Translation<typeof en>;

@@ -131,5 +131,4 @@ export default {
     },
   },
   fieldErrors: { discount_without_items: 'Hãy chọn dịch vụ hoặc sản phẩm được giảm giá.' },
-  errors: {},
 } satisfies Translation<typeof en>;
