@@ -48,7 +48,7 @@ function SheetHandle(): ReactElement {
   return <View className="my-2 h-1 w-10 self-center rounded-full bg-muted" />;
 }
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose(): void;
   /** Beside the title. */

@@ -21,7 +21,6 @@ import { pointEntrySchema } from './points';
 const customerSchema = z.object({
   id: idSchema,
   name: z.string(),
-  searchName: z.string(),
   phone: z.string(),
   birthday: dateSchema.nullable(),
   avatarUrl: z.string().nullable(),

@@ -24,7 +24,6 @@ const setupProgressSchema = z.object({
   hasService: z.boolean(),
   hasTherapist: z.boolean(),
 });
-export type SetupProgress = z.output<typeof setupProgressSchema>;
 
 const branchStockSchema = z.object({
   id: idSchema,

@@ -18,14 +18,7 @@ import {
 export const FINANCE_KINDS = ['income', 'expense'] as const;
 export type FinanceKind = (typeof FINANCE_KINDS)[number];
 
-export const AUTOMATIC_CATEGORIES = [
-  'service',
-  'product',
-  'expired_course',
-  'stock',
-  'payroll',
-  'royalty',
-] as const;
+const AUTOMATIC_CATEGORIES = ['service', 'product', 'expired_course', 'stock', 'payroll', 'royalty'] as const;
 export const MANUAL_CATEGORIES = ['rent', 'utilities', 'marketing', 'insurance_and_tax', 'other'] as const;
 export const FINANCE_CATEGORIES = [...AUTOMATIC_CATEGORIES, ...MANUAL_CATEGORIES] as const;
 export type FinanceCategory = (typeof FINANCE_CATEGORIES)[number];

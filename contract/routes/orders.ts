@@ -19,7 +19,7 @@ import { paymentsErrors, paymentsRoutes, returnTargetSchema } from './payments';
 
 const statusSchema = z.enum(ORDER_STATUSES);
 
-export const orderLinesInputSchema = z
+const orderLinesInputSchema = z
   .array(z.object({ productId: idSchema, qty: z.int().min(1).max(LIMITS.lineQuantity) }))
   .min(1)
   .max(LIMITS.orderLines);

@@ -41,7 +41,7 @@ interface AppointmentState {
   startAt: string;
 }
 
-export type AppointmentRefusal = 'forbidden' | 'invalid_transition' | 'too_late_to_change';
+type AppointmentRefusal = 'forbidden' | 'invalid_transition' | 'too_late_to_change';
 
 /** Booked and not yet begun: the states that can be moved, cancelled or checked in. */
 export function isAwaitingService(status: AppointmentStatus): boolean {

@@ -4,7 +4,7 @@ export const PAYSLIP_LINE_KINDS = ['base', 'commission', 'allowance', 'deduction
 export type PayslipLineKind = (typeof PAYSLIP_LINE_KINDS)[number];
 
 /** The four totals: `baseVnd`, `commissionVnd`, `allowanceVnd` and `deductionVnd`. */
-export type PayslipAmounts = Record<`${PayslipLineKind}Vnd`, number>;
+type PayslipAmounts = Record<`${PayslipLineKind}Vnd`, number>;
 
 export function sumPayslipLines(
   lines: readonly { kind: PayslipLineKind; amountVnd: number }[],

@@ -6,7 +6,7 @@ const VALIDITY_MONTHS = 12;
 export const POINT_VALUE_VND = 100;
 
 export const TIERS = ['member', 'silver', 'gold'] as const;
-export type Tier = (typeof TIERS)[number];
+type Tier = (typeof TIERS)[number];
 export const TIER_THRESHOLDS: Record<Tier, number> = { member: 0, silver: 1_000, gold: 5_000 };
 
 export function calculateEarnedPoints(chargedVnd: number): number {

@@ -1,7 +1,7 @@
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { splitSearchWords } from '@/contract/rules/text';
 
-export { empty, join, sql, type Sql };
+export { empty, sql, type Sql };
 
 /** The quoted snake_case column of a camelCase field. */
 export function toColumn(field: string): Sql {

@@ -78,7 +78,7 @@ create table branch_customers (
   created_at timestamptz not null,
   primary key (customer_id, branch_id)
 );
-create index on branch_customers (branch_id, search_name, customer_id);
+create index on branch_customers (branch_id, customer_id) include (search_name);
 
 create table sign_in_codes (
   id uuid primary key default new_id(),

@@ -9,7 +9,7 @@ create table customer_notes (
 create index on customer_notes (customer_id);
 
 -- A branch searches branch_customers; these two serve a search over several branches.
-create index on users (search_name, id);
+create index on users (id) include (search_name) where deleted_at is null;
 create index on users using gin (search_name gin_trgm_ops);
 
-create index users_phone_ending on users ((reverse(phone) collate "C"));
+create index users_phone_ending on users ((reverse(phone) collate "C")) include (id, phone);

@@ -12,7 +12,7 @@ import type { Store } from './store';
 /** These POST routes change nothing. Signalling them would make the checkout screen refetch endlessly. */
 const READ_ONLY_POST_ROUTES: RouteName[] = ['quoteOrder', 'getCheckoutOptions'];
 
-export interface FakeRequest {
+interface FakeRequest {
   method: string;
   /** The path, without the query. */
   url: string;
@@ -22,7 +22,7 @@ export interface FakeRequest {
   token?: string;
 }
 
-export interface FakeResponse {
+interface FakeResponse {
   status: number;
   body: unknown;
 }

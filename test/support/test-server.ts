@@ -17,7 +17,7 @@ import { createPhone, START_TIME } from './test-data';
 
 export * from './test-data';
 
-export async function createTestDatabase() {
+async function createTestDatabase() {
   const templateName = process.env.TEST_TEMPLATE_DATABASE;
   const name = `${templateName}_${randomBytes(4).toString('hex')}`;
   return { url: await createDatabase(name, templateName), drop: () => dropDatabase(name) };

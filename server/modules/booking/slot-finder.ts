@@ -20,7 +20,7 @@ export interface SlotConstraints {
   course?: CourseState;
 }
 
-export type SlotFinder = (date: string, limit?: number) => Date[];
+type SlotFinder = (date: string, limit?: number) => Date[];
 
 /** Checks the caller's access to the records that `query` names, and reads them. */
 export async function loadSlotConstraints(

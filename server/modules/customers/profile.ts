@@ -38,7 +38,7 @@ export async function getCustomerProfile(db: Db, scope: Scope, customerId: strin
   const { lifetime, ...customer } = await db.queryRow<
     Omit<CustomerProfile, 'tier' | 'notes'> & { lifetime: number }
   >(sql`
-    select u.id, u.search_name, ${selectCustomerColumns(db.now)}, u.member_code, true as is_listed,
+    select u.id, ${selectCustomerColumns(db.now)}, u.member_code, true as is_listed,
       ${selectLifetimePoints(sql`u.id`)} as lifetime,
       ${matchPhoneChangeable(scope)} as can_change_phone,
       (select count(*) from appointments a

@@ -28,19 +28,16 @@ export function isOneBranchSearch(scope: Scope, namedBranchId?: string): boolean
   return namedBranchId !== undefined || (scope.branchIds !== 'all' && scope.branchIds.length === 1);
 }
 
-function selectListedCustomers(db: Db, scope: Scope, query: string, namedBranchId?: string): Sql {
-  const columns = sql`${selectCustomerColumns(db.now)}, true as is_listed`;
-  const isPhoneFragment = PHONE_FRAGMENT.test(query);
-  if (isOneBranchSearch(scope, namedBranchId) && !isPhoneFragment) {
-    return sql`
-      select link.customer_id as id, link.search_name, ${columns}
-      from branch_customers link join users u on u.id = link.customer_id
-      where ${scope.matchBranch(sql`link.branch_id`, namedBranchId)} and ${matchSearch(sql`link.search_name`, query)}`;
-  }
-  return sql`
-    select u.id, u.search_name, ${columns} from users u
-    where u.deleted_at is null and ${matchListed(scope, namedBranchId)}
-      and ${isPhoneFragment ? matchPhoneEnding(query) : matchSearch(sql`u.search_name`, query)}`;
+/** Each form reads one index and no table. */
+function selectMatchingIds(scope: Scope, query: string, namedBranchId?: string): Sql {
+  const isListed = matchListed(scope, namedBranchId);
+  if (PHONE_FRAGMENT.test(query))
+    return sql`select u.id from users u where ${matchPhoneEnding(query)} and ${isListed}`;
+
+  const isMatch = matchSearch(sql`search_name`, query);
+  return isOneBranchSearch(scope, namedBranchId)
+    ? sql`select customer_id as id from branch_customers where ${scope.matchBranch(sql`branch_id`, namedBranchId)} and ${isMatch}`
+    : sql`select u.id from users u where u.deleted_at is null and ${isMatch} and ${isListed}`;
 }
 
 export async function searchCustomers(
@@ -53,13 +50,13 @@ export async function searchCustomers(
   const exactMatch =
     exactCondition &&
     (await db.findRow<Customer>(sql`
-      select u.id, u.search_name, ${selectCustomerColumns(db.now)}, ${matchListed(scope, branchId)} as is_listed
+      select u.id, ${selectCustomerColumns(db.now)}, ${matchListed(scope, branchId)} as is_listed
       from users u where ${exactCondition} and u.deleted_at is null`));
   if (exactMatch) return toSinglePage([exactMatch]);
 
-  return queryPage<Customer>(db, selectListedCustomers(db, scope, query, branchId), {
-    ...input,
-    sortBy: 'searchName',
-    order: 'asc',
-  });
+  const matches = sql`
+    select matching.id, ${selectCustomerColumns(db.now)}, true as is_listed
+    from (${selectMatchingIds(scope, query, branchId)}) matching join users u on u.id = matching.id`;
+  // Newest first: matches are spread evenly in that order, so a page fills early. By name they cluster.
+  return queryPage<Customer>(db, matches, { ...input, sortBy: 'id', order: 'desc' });
 }

@@ -6,7 +6,7 @@ import { sql, toAssignments } from '@/server/db/sql';
 import { notifyRequester } from './notify';
 import { getLeaveRequest } from './queries';
 
-export interface LeaveTransition {
+interface LeaveTransition {
   status: LeaveStatus;
   actor: LeaveActor;
   byUserId: string;

@@ -10,7 +10,7 @@ import { addMinutes, DAY_MINUTES } from '@/contract/rules/time';
 import type { Database, Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 
-export function generateCode(): string {
+function generateCode(): string {
   return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 }
 

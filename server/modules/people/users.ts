@@ -14,7 +14,7 @@ const DEFAULT_LANGUAGE: Language = 'vi';
 
 const USER_COLUMNS = sql`id, phone, name, birthday, avatar_url, language, created_at`;
 
-export function generateMemberCode(): string {
+function generateMemberCode(): string {
   const pickCharacter = (): string => MEMBER_CODE_ALPHABET.charAt(randomInt(MEMBER_CODE_ALPHABET.length));
   return Array.from({ length: MEMBER_CODE_LENGTH }, pickCharacter).join('');
 }

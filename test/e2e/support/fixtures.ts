@@ -3,7 +3,7 @@ import { listHomeRoles } from '@/lib/navigation';
 import { createStaffedBranch, type StaffedBranch } from '@/test/support/branch';
 import { startTestServer, type TestServer } from '@/test/support/test-server';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const TABLET_VIEWPORT = { width: 1280, height: 800 };
 
 // Chromium itself logs every refused or failed request, which the tests provoke on purpose.
