@@ -55,6 +55,14 @@ describe('slots', () => {
     expect((await listSlotTimes({ date: TODAY }))[0]).toBe('11:00');
   });
 
+  test('a day stays free while only the last therapist has time', async () => {
+    const serviceId = (await spa.createService({ durationMin: 720 })).id;
+    await bookTogether(2, { serviceId, time: '09:00' });
+    await spa.hireEmployee();
+    const { items } = await spa.customer.call('listSlotDays', { branchId: spa.branchId, serviceId });
+    expect(items).toContainEqual({ date: TOMORROW, hasFreeSlot: true });
+  });
+
   test('the window runs from today to day 60 and marks a full day', async () => {
     const serviceId = (await spa.createService({ durationMin: 720 })).id;
     await bookTogether(2, { serviceId, time: '09:00' });

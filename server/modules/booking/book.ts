@@ -10,7 +10,7 @@ import { linkCustomerToBranch } from '../people/branch-customers';
 import { lockActiveUser } from '../people/users';
 import { claimSlot } from './claim-slot';
 import { recordAppointmentEvent } from './events';
-import { getAppointment } from './queries';
+import { SELECT_APPOINTMENTS } from './queries';
 
 async function getServicePrice(tx: Transaction, serviceId: string, branchId: string): Promise<number> {
   const service = await getItem(tx, 'service', serviceId, branchId);
@@ -35,14 +35,15 @@ export async function bookAppointment(
     : catalogPriceVnd;
   const slot = await claimSlot(tx, { ...input, customerId, booker });
 
-  const { id } = await tx.queryRow<{ id: string }>(sql`
+  const insertAppointment = sql`
     insert into appointments (customer_id, branch_id, service_id, therapist_id, any_therapist,
       start_at, end_at, status, status_changed_at, note, price_vnd, course_id, created_at)
     values (${customerId}, ${branchId}, ${serviceId}, ${slot.therapistId}, ${!input.therapistId},
       ${slot.startAt}, ${slot.endAt}, 'pending', ${tx.now}, ${input.note || null}, ${priceVnd}, ${courseId}, ${tx.now})
-    returning id`);
+    returning *`;
   const [appointment] = await Promise.all([
-    getAppointment(tx, id),
+    // The CTE takes the table's name, so the shared SELECT reads the new row.
+    tx.queryRow<Appointment>(sql`with appointments as (${insertAppointment}) ${SELECT_APPOINTMENTS}`),
     linkCustomerToBranch(tx, customerId, branchId),
   ]);
   await recordAppointmentEvent(tx, { type: 'pending', appointment, byUserId: scope.userId });

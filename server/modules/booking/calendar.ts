@@ -2,12 +2,14 @@ import type { Appointment } from '@/contract/routes/appointments';
 import { type BranchCalendar, toEpochMinute } from '@/contract/rules/slots';
 import { addDays, toInstant } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
-import { matchOptional, type Sql, sql } from '@/server/db/sql';
+import { empty, matchOptional, type Sql, sql } from '@/server/db/sql';
 
 export interface CalendarQuery {
   branchId: string;
   serviceId: string;
   therapistId?: string | null;
+  /** Reads at most this many therapists. */
+  therapistLimit?: number;
   firstDate: string;
   lastDate: string;
   /** An appointment being moved: its own time counts as free and it keeps its duration. */
@@ -42,7 +44,8 @@ export async function loadCalendar(db: Db, query: CalendarQuery): Promise<Servic
         from closures
         where (branch_id = b.id or branch_id is null) and end_date >= ${firstDate} and start_date <= ${lastDate}
       ) as closures,
-      (select coalesce(json_agg(json_build_object(
+      to_json(array(
+        select json_build_object(
           'id', e.user_id, 'hireDate', e.hire_date, 'shifts', rota.shifts,
           'bookings', array(
             select array[epoch_minute(start_at), epoch_minute(end_at)] from appointments
@@ -51,9 +54,10 @@ export async function loadCalendar(db: Db, query: CalendarQuery): Promise<Servic
           'absences', array(
             select array[epoch_minute(start_at), epoch_minute(end_at)] from absences
             where employee_id = e.user_id and end_at > ${rangeStart} and start_at < ${rangeEnd})
-        ) order by e.user_id), '[]')
+        )
         ${fromTherapists(branchId, serviceId)} and ${matchOptional(sql`e.user_id`, query.therapistId)}
-      ) as therapists
+        order by e.user_id ${query.therapistLimit ? sql`limit ${query.therapistLimit}` : empty}
+      )) as therapists
     from branches b, services s
     where b.id = ${branchId} and s.id = ${serviceId}`);
 

@@ -1,10 +1,9 @@
 import type { slotsRoutes } from '@/contract/routes/slots';
-import { getLastBookableDate } from '@/contract/rules/booking-window';
-import { listDates, toLocalDate } from '@/contract/rules/time';
 import { toSinglePage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
 import { fromTherapists } from './calendar';
+import { listSlotDays } from './slot-days';
 import { loadSlotConstraints, loadSlotFinder } from './slot-finder';
 
 export const slotHandlers: Handlers<typeof slotsRoutes> = {
@@ -19,13 +18,7 @@ export const slotHandlers: Handlers<typeof slotsRoutes> = {
   },
 
   async listSlotDays({ db, scope, input }) {
-    const firstDate = toLocalDate(db.now);
-    const lastDate = getLastBookableDate(db.now);
-    const constraints = await loadSlotConstraints(db, scope, input);
-    const findSlots = await loadSlotFinder(db, { ...input, firstDate, lastDate }, constraints);
-    return toSinglePage(
-      listDates(firstDate, lastDate).map((date) => ({ date, hasFreeSlot: findSlots(date, 1).length > 0 })),
-    );
+    return toSinglePage(await listSlotDays(db, input, await loadSlotConstraints(db, scope, input)));
   },
 
   async listTherapists({ db, input }) {
