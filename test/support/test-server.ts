@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { runOnce } from 'graphile-worker';
 import { addMinutes } from '@/contract/rules/time';
 import { createDatabase, dropDatabase } from '@/dev/local-database';
@@ -21,6 +22,12 @@ async function createTestDatabase() {
   const templateName = process.env.TEST_TEMPLATE_DATABASE;
   const name = `${templateName}_${randomBytes(4).toString('hex')}`;
   return { url: await createDatabase(name, templateName), drop: () => dropDatabase(name) };
+}
+
+/** graphile-worker records a job's result after `runOnce` has returned, and the job is locked until then. */
+async function waitForJobResults(pool) {
+  const selectLockedJobs = 'select 1 from graphile_worker.jobs where locked_at is not null';
+  while ((await pool.query(selectLockedJobs)).rowCount > 0) await delay(10);
 }
 
 /** The real server on a database of its own. Jobs and sweeps run only when the test asks. */
@@ -98,6 +105,7 @@ export async function startTestServer({
         ...createWorkerOptions(database.pool, createLogger('silent')),
         taskList: createTaskList(services, jobs),
       });
+      await waitForJobResults(database.pool);
     },
     findLedgerMismatches: () => findLedgerMismatches(database.getReader(), ledgerChecks),
     async stop() {
