@@ -3,7 +3,6 @@ export default {
   add: 'Add',
   all: 'All',
   back: 'Back',
-  cancel: 'Cancel',
   change: 'Change',
   choose: 'Choose',
   clear: 'Clear',

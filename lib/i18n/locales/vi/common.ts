@@ -6,7 +6,6 @@ export default {
   add: 'Thêm',
   all: 'Tất cả',
   back: 'Quay lại',
-  cancel: 'Hủy',
   change: 'Đổi',
   choose: 'Chọn',
   clear: 'Xóa',

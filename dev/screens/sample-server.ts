@@ -1,10 +1,10 @@
 import { type Language, phoneSchema } from '@/contract/schemas';
-import { createDatabase, dropDatabase, getDatabaseUrl, hasDatabase } from '@/dev/local-database';
-import { startIsolatedApi } from '@/dev/sample/isolated-api';
-import { loadSampleChain } from '@/dev/sample/load-sample-chain';
 import type { Database } from '@/server/db/database';
 import { createSession } from '@/server/modules/people/sessions';
 import { findOrCreateUser, updateUser } from '@/server/modules/people/users';
+import { createDatabase, dropDatabase, getDatabaseUrl, hasDatabase } from '@/dev/local-database';
+import { startIsolatedApi } from '@/dev/sample/isolated-api';
+import { loadSampleChain } from '@/dev/sample/load-sample-chain';
 import { findSampleIds, type SampleIds } from './sample-ids';
 
 interface SampleServerOptions {

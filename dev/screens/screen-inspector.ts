@@ -1,7 +1,7 @@
-import { createInstance, type ParseKeys, type TFunction } from 'i18next';
 import type { Language } from '@/contract/schemas';
 import { en } from '@/lib/i18n/locales/en';
 import { vi } from '@/lib/i18n/locales/vi';
+import { createInstance, type ParseKeys, type TFunction } from 'i18next';
 import type { AppPage } from './app-page';
 import { findAxeViolations, findHorizontalOverflow, findRawText } from './page-checks';
 import type { Login, ScreenVisit } from './screen-visits';

@@ -1,8 +1,8 @@
 import { shiftMonth, toLocalMonth } from '@/contract/rules/time';
 import { phoneSchema } from '@/contract/schemas';
-import { TEST_LOGINS } from '@/dev/sample/people';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
+import { TEST_LOGINS } from '@/dev/sample/people';
 
 export type SampleIds = Record<
   | 'branch'

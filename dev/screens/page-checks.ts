@@ -1,6 +1,6 @@
+import { en } from '@/lib/i18n/locales/en';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { en } from '@/lib/i18n/locales/en';
 
 const RAW_TEXT_PATTERNS = {
   'translation key': new RegExp(`\\b(${Object.keys(en).join('|')})\\.[a-zA-Z_][\\w.]+`),

@@ -2,11 +2,11 @@
 // Filters, each repeatable: --login partner, --language vi, --width 360, --path finance (part of a deep link).
 // --full-height also captures what would scroll. --keep-database reuses the sample chain between runs of one day.
 import { parseArgs } from 'node:util';
-import { type Browser, chromium } from '@playwright/test';
 import { toInstant, toLocalDate } from '@/contract/rules/time';
 import { languageSchema } from '@/contract/schemas';
 import { findChromium } from '@/scripts/find-chromium';
 import { runMain } from '@/server/run-main';
+import { type Browser, chromium } from '@playwright/test';
 import { openAppPage } from './app-page';
 import { type SampleServer, startSampleServer } from './sample-server';
 import { ScreenInspector } from './screen-inspector';
@@ -80,7 +80,7 @@ async function walkLogin(
 async function walkLogins(server: SampleServer): Promise<void> {
   const visitsByLogin = listScreenVisits(server.ids);
   for (const path of listUnvisitedPaths(Object.values(visitsByLogin).flat())) {
-    reportProblem(`${path}: a registered screen that scripts/screens/screen-visits.ts does not visit`);
+    reportProblem(`${path}: a registered screen that dev/screens/screen-visits.ts does not visit`);
   }
 
   const browser = await chromium.launch({ executablePath: findChromium() });

@@ -1,7 +1,7 @@
-import type { Browser, Locator, Page, Request } from '@playwright/test';
 import type { Role } from '@/contract/access';
 import { routes } from '@/contract/routes';
 import type { Language } from '@/contract/schemas';
+import type { Browser, Locator, Page, Request } from '@playwright/test';
 import { TEST_LOGINS } from '@/dev/sample/people';
 import type { SampleServer } from './sample-server';
 import type { Login } from './screen-visits';
