@@ -14,7 +14,7 @@ const TOOLING_DIRECTORIES = ['./dev', './test', './bench', './scripts'];
 
 /** A server module imports only modules on a lower floor. */
 const MODULE_FLOORS = [
-  ['audit', 'health', 'live'],
+  ['audit', 'health', 'live', 'report-totals'],
   ['catalog', 'media', 'people'],
   ['finance', 'notifications', 'points'],
   ['courses', 'stock'],

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { Logger } from 'pino';
 import { createExpressApp } from './app';
 import type { Clock } from './db/database';
+import { createHttpServer } from './http/create-http-server';
 import { createRateLimiters } from './http/rate-limits';
 import { startWorker } from './jobs/worker';
 import { jobs, sweeps } from './modules';
@@ -14,9 +15,6 @@ import type { ServerSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
-
-// Longer than the idle timeout of common proxies, which otherwise reuse a socket as it closes.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 interface ServerOptions {
   settings: ServerSettings;
@@ -56,10 +54,7 @@ export async function startApi({
   const rateLimiters = createRateLimiters(database.pool, settings);
   const services: Services = { ...adapters, settings, logger, database, changeFeed, rateLimiters };
 
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createExpressApp(services, webAppDirectory),
-  );
+  const httpServer = createHttpServer(createExpressApp(services, webAppDirectory));
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
 
   return {

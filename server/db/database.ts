@@ -20,9 +20,13 @@ const DEADLOCK_DETECTED = '40P01';
 const IN_FAILED_TRANSACTION = '25P02';
 const MAX_ATTEMPTS = 3;
 
+function hasSqlState(error: unknown, sqlState: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === sqlState;
+}
+
 export class Transaction extends Db {
   readonly changes: Change[] = [];
-  private readonly finalSteps: { lockKey: string; run: () => unknown }[] = [];
+  private readonly finalStatements: { lockKey: string; statement: Sql }[] = [];
   private readonly sentStatements: Promise<unknown>[] = [];
   private sendError: unknown;
 
@@ -34,10 +38,10 @@ export class Transaction extends Db {
     this.sentStatements.push(this.execute(statement).catch((error: unknown) => (this.sendError ??= error)));
   }
 
-  /** Throws the first failure among the sent statements. */
-  async waitForSentStatements(): Promise<void> {
+  /** Waits for the sent statements and returns the first failure among them. */
+  async findSendError(): Promise<unknown> {
     await Promise.all(this.sentStatements);
-    if (this.sendError) throw this.sendError;
+    return this.sendError;
   }
 
   /** Refreshes the audience's open screens once the transaction commits. */
@@ -45,26 +49,27 @@ export class Transaction extends Db {
     this.changes.push({ topics, ...audience });
   }
 
-  /** Takes an advisory lock until the transaction ends. */
-  async acquireLock(key: string, mode: 'exclusive' | 'shared' = 'exclusive'): Promise<void> {
-    await this.execute(
+  /** Takes an advisory lock until the transaction ends. Every later statement runs under it. */
+  acquireLock(key: string, mode: 'exclusive' | 'shared' = 'exclusive'): void {
+    this.send(
       mode === 'shared'
         ? sql`select pg_advisory_xact_lock_shared(hashtextextended(${key}, 0))`
         : sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
     );
   }
 
-  /** Defers a write to a contended row, so its lock is held briefly. Steps run in `lockKey` order. */
-  deferUntilCommit(lockKey: string, run: () => unknown): void {
-    this.finalSteps.push({ lockKey, run });
+  /** Defers a write to a contended row, so its lock is held briefly. Such writes run in `lockKey` order. */
+  deferUntilCommit(lockKey: string, statement: Sql): void {
+    this.finalStatements.push({ lockKey, statement });
   }
 
   async commit(): Promise<void> {
-    this.finalSteps.sort((first, second) => first.lockKey.localeCompare(second.lockKey));
-    for (const step of this.finalSteps) await step.run();
+    this.finalStatements.sort((first, second) => first.lockKey.localeCompare(second.lockKey));
+    for (const { statement } of this.finalStatements) this.send(statement);
     // After a failed statement COMMIT rolls back, so it is safe to send before the earlier results arrive.
     this.send(sql`commit`);
-    await this.waitForSentStatements();
+    const sendError = await this.findSendError();
+    if (sendError) throw sendError;
   }
 }
 
@@ -86,8 +91,7 @@ export class Database {
       try {
         return await this.attemptTransaction(work);
       } catch (error) {
-        const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
-        if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;
+        if (!hasSqlState(error, DEADLOCK_DETECTED) || attempt === MAX_ATTEMPTS) throw error;
       }
     }
   }
@@ -105,9 +109,9 @@ export class Database {
     } catch (error) {
       tx.close();
       await client.query('rollback').catch(() => (isConnectionBroken = true));
-      if (error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION)
-        await tx.waitForSentStatements();
-      throw error;
+      // A sent statement that failed by itself is the cause, and `error` only what followed it.
+      const sendError = await tx.findSendError();
+      throw sendError && !hasSqlState(sendError, IN_FAILED_TRANSACTION) ? sendError : error;
     } finally {
       tx.close();
       client.release(isConnectionBroken);

@@ -17,7 +17,7 @@ function decodeCursor(cursor: string): z.output<typeof cursorSchema> {
   return result.data;
 }
 
-/** One row more than a page, as one of a few literals: with a parameter PostgreSQL plans every call anew. */
+/** One row more than a page, as one of a few literals: with a parameter PostgreSQL plans for a tenth of all rows. */
 function toRowLimit(pageSize: number): Sql {
   return raw(String((COMMON_PAGE_SIZES.find((size) => size >= pageSize) ?? pageSize) + 1));
 }

@@ -13,17 +13,6 @@ export const CONNECTION_OPTIONS: pg.ClientConfig = {
 // PostgreSQL then ends the transaction of a frozen or unreachable process, which releases its locks.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
-const { builtins } = pg.types;
-const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
-
-/** Parses columns into their wire form. Applied per query, since graphile-worker shares the pool. */
-export const typeParsers = new pg.TypeOverrides();
-typeParsers.setTypeParser(builtins.INT8, Number);
-typeParsers.setTypeParser(builtins.NUMERIC, Number);
-typeParsers.setTypeParser(builtins.DATE, (text: string) => text);
-typeParsers.setTypeParser(builtins.TIME, (text: string) => text.slice(0, 5));
-typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
-
 // pg reads only $USER, which services and containers often lack; psql uses the account's name.
 pg.defaults.user ??= userInfo().username;
 
@@ -42,6 +31,10 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
   // An 'error' event with no listener ends the process, whether the connection is idle or checked out.
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'database connection lost');
   pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
+  pool.on('connect', (client) => {
+    client.on('error', logConnectionError);
+    // `typeParsers` requires it. It is not among `options`, which an `options` parameter in `databaseUrl` replaces.
+    client.query("set time zone 'UTC'").catch(logConnectionError);
+  });
   return pool;
 }

@@ -1,19 +1,24 @@
 import type pg from 'pg';
 import { ApiError } from '@/contract/api-error';
-import { typeParsers } from './pool';
 import type { Sql } from './sql';
+import { typeParsers } from './type-parsers';
 
 // Bounds each connection's memory when a statement's text varies with its input.
 const MAX_PREPARED_STATEMENTS = 1000;
 
-const statementNames = new Map<string, string>();
+const preparedStatements = new Map<string, pg.QueryArrayConfig>();
 const fieldNames = new Map<string, string>();
 
-function getStatementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `senlam_${statementNames.size}`);
-  }
-  return statementNames.get(text);
+function getQueryConfig(text: string): pg.QueryArrayConfig {
+  const preparedStatement = preparedStatements.get(text);
+  if (preparedStatement) return preparedStatement;
+
+  const { size } = preparedStatements;
+  const name = size < MAX_PREPARED_STATEMENTS ? `senlam_${size}` : undefined;
+  // On each query pg copies a config's own properties through their descriptors, which is slow, and keeps its prototype.
+  const config: pg.QueryArrayConfig = Object.create({ name, text, rowMode: 'array', types: typeParsers });
+  if (name) preparedStatements.set(text, config);
+  return config;
 }
 
 function getFieldName(column: string): string {
@@ -42,20 +47,16 @@ export class Db {
 
   private runQuery({ text, values }: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
     if (this.isClosed) throw new Error('query issued after its transaction ended');
-    return this.connection.query({
-      name: getStatementName(text),
-      text,
-      values,
-      rowMode: 'array',
-      types: typeParsers,
-    });
+    return this.connection.query(getQueryConfig(text), values);
   }
 
   async queryRows<Row>(query: Sql): Promise<Row[]> {
     const result = await this.runQuery(query);
     const fields = result.fields.map((field) => getFieldName(field.name));
+    // V8 turns an object that gains many computed keys one by one into a slow dictionary; a copy keeps its shape.
+    const emptyRow = Object.fromEntries(fields.map((field) => [field, null]));
     return result.rows.map((values) => {
-      const row: Record<string, unknown> = {};
+      const row: Record<string, unknown> = { ...emptyRow };
       fields.forEach((field, index) => (row[field] = values[index]));
       return row as Row;
     });

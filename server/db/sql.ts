@@ -3,10 +3,21 @@ import { splitSearchWords } from '@/contract/rules/text';
 
 export { empty, sql, type Sql };
 
+const columnNames = new Map<string, string>();
+
+function getColumnName(field: string): string {
+  let columnName = columnNames.get(field);
+  if (columnName === undefined) {
+    if (!/^[a-z][a-zA-Z\d]*$/.test(field)) throw new Error(`field is not a camelCase identifier: ${field}`);
+    columnName = field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+    columnNames.set(field, columnName);
+  }
+  return columnName;
+}
+
 /** The quoted snake_case column of a camelCase field. */
 export function toColumn(field: string): Sql {
-  if (!/^[a-z][a-zA-Z\d]*$/.test(field)) throw new Error(`field is not a camelCase identifier: ${field}`);
-  return raw(`"${field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`);
+  return raw(`"${getColumnName(field)}"`);
 }
 
 function getDefinedEntries(fields: object): [string, unknown][] {
@@ -19,6 +30,19 @@ export function toInsertValues(fields: object): Sql {
   return sql`(${join(entries.map(([field]) => toColumn(field)))}) values (${join(entries.map(([, value]) => value))})`;
 }
 
+/** An INSERT whose text does not depend on the number of `rows`. A field that no row defines takes the column default. */
+export function insertRows(table: Sql, rows: readonly object[]): Sql {
+  const entries = rows.map(getDefinedEntries);
+  const fields = new Set(entries.flat().map(([field]) => field));
+  const columns = join([...fields].map(toColumn));
+  const records = entries.map((row) =>
+    Object.fromEntries(row.map(([field, value]) => [getColumnName(field), value])),
+  );
+  return sql`
+    insert into ${table} (${columns})
+    select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`;
+}
+
 /** `a = $1, b = $2`. Undefined fields stay unchanged; at least one must be defined. */
 export function toAssignments(fields: object): Sql {
   return join(getDefinedEntries(fields).map(([field, value]) => sql`${toColumn(field)} = ${value}`));
@@ -27,11 +51,6 @@ export function toAssignments(fields: object): Sql {
 /** `column = value`, or `true` when the filter is not set. */
 export function matchOptional(column: Sql, value: unknown): Sql {
   return value === undefined || value === null ? sql`true` : sql`${column} = ${value}`;
-}
-
-/** `column = any(ids)`. The subquery hides the array's length, which would make PostgreSQL plan every call anew. */
-export function matchAnyId(column: Sql, ids: readonly string[]): Sql {
-  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 }
 
 /** True when the folded `column` contains every word of `query`. `%` and `_` are ordinary characters. */

@@ -62,7 +62,7 @@ export function mountRoutes(app: Express, services: Services): void {
         key,
         requestHash: hashRequest(route, input, request),
       };
-      return database.runTransaction((tx) => runOncePerKey(tx, idempotentRequest, work));
+      return runOncePerKey(database, idempotentRequest, work);
     }
 
     if (typeof handler === 'function') {

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Transaction } from '../db/database';
-import { sql } from '../db/sql';
+import { type Sql, sql } from '../db/sql';
 import type { Services } from '../services';
 
 // graphile-worker's default: about three days of exponential back-off.
@@ -22,15 +22,21 @@ export interface Job<Payload = unknown> {
   run(payload: Payload, services: Services): Promise<void>;
 }
 
+function callAddJob<Payload>(job: Job<Payload>, payload: Sql): Sql {
+  return sql`graphile_worker.add_job(
+    ${job.name}, ${payload},
+    max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS},
+    priority => ${JOB_PRIORITIES[job.priority ?? 'normal']})`;
+}
+
 /** Queues the job with the transaction, so it runs only if the transaction commits. */
-export async function enqueueJob<Payload>(
-  tx: Transaction,
-  job: Job<Payload>,
-  payload: Payload,
-): Promise<void> {
-  await tx.execute(sql`
-    select 1 from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json,
-      max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS},
-      priority => ${JOB_PRIORITIES[job.priority ?? 'normal']})`);
+export function enqueueJob<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload): void {
+  tx.send(sql`select from ${callAddJob(job, sql`${JSON.stringify(payload)}::json`)}`);
+}
+
+/** As `enqueueJob`, once for each row that `statement` returns, with the row as the payload. */
+export function enqueueJobs<Payload>(tx: Transaction, job: Job<Payload>, statement: Sql): void {
+  tx.send(
+    sql`with payload as (${statement}) select from payload, ${callAddJob(job, sql`to_json(payload.*)`)}`,
+  );
 }

@@ -26,6 +26,7 @@ import { peopleModule } from './people/module';
 import { pointsModule } from './points/module';
 import { promotionsModule } from './promotions/module';
 import { remindersModule } from './reminders/module';
+import { reportTotalsModule } from './report-totals/module';
 import { rotaModule } from './rota/module';
 import { statementsModule } from './statements/module';
 import { stockModule } from './stock/module';
@@ -62,6 +63,7 @@ const moduleList = [
   exportsModule,
   absencesModule,
   accountDeletionModule,
+  reportTotalsModule,
 ] as const;
 
 type MergedHandlers<Modules> = Modules extends readonly [{ handlers: infer First }, ...infer Rest]

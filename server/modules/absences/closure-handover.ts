@@ -25,7 +25,6 @@ export async function handOverForClosure(tx: Transaction, closure: Closure, byUs
     return;
   }
   const branches = await tx.queryRows<{ id: string }>(sql`select id from branches where active`);
-  for (const branch of branches)
-    await enqueueJob(tx, branchHandoverJob, { branchId: branch.id, period, byUserId });
+  for (const branch of branches) enqueueJob(tx, branchHandoverJob, { branchId: branch.id, period, byUserId });
   tx.markStale(['rota'], { allBranches: true });
 }

@@ -61,10 +61,10 @@ export async function deleteRoleAssignment(
   if (!canManageRole(scope, assignment)) throw new ApiError('forbidden');
 
   const { role, userId, branchId } = assignment;
-  await lockUser(tx, userId);
+  lockUser(tx, userId);
   await removeRole(tx, assignment, scope.userId);
   if (role === 'employee' && branchId) {
-    await recordEmploymentEnd(tx, userId, branchId);
+    recordEmploymentEnd(tx, userId, branchId);
     await withdrawUntakenLeave(tx, userId, scope.userId);
     await handOverAppointments(tx, { branchId, therapistId: userId, byUserId: scope.userId });
   }

@@ -54,7 +54,7 @@ export const absencesHandlers: Handlers<typeof absencesRoutes> = {
   deleteRoleAssignment: ({ tx, scope, input }) => deleteRoleAssignment(tx, scope, input.id),
 
   async updateRota({ tx, scope, input }) {
-    await lockUser(tx, input.id);
+    lockUser(tx, input.id);
     const rota = await getRota(tx, scope, input.id);
     await saveRota(tx, input);
     await handOverAppointments(tx, { branchId: rota.branchId, therapistId: rota.id, byUserId: scope.userId });
@@ -62,7 +62,7 @@ export const absencesHandlers: Handlers<typeof absencesRoutes> = {
   },
 
   async createAbsence({ tx, scope, input }) {
-    await lockUser(tx, input.employeeId);
+    lockUser(tx, input.employeeId);
     const { id: therapistId, branchId } = await getRota(tx, scope, input.employeeId);
     const absence = await createAbsence(tx, input);
     const counts = await handOverAppointments(tx, {

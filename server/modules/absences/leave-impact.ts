@@ -5,8 +5,9 @@ import { getLeaveRange } from '@/contract/rules/leave';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
+import { loadStaffCalendar } from '../booking/calendar';
 import { matchStartDates, SELECT_APPOINTMENTS } from '../booking/queries';
-import { loadSubstituteFinder } from '../booking/substitute-finder';
+import { SubstituteFinder } from '../booking/substitute-finder';
 import { getVisibleLeaveRequest, matchActiveLeave } from '../leave/queries';
 import { ABSENCE_DATE_COLUMNS } from '../rota/absences';
 
@@ -28,29 +29,32 @@ function listAbsentColleagues(db: Db, request: LeaveRequest): Promise<AbsentColl
 }
 
 async function listAffectedAppointments(db: Db, request: LeaveRequest): Promise<LeaveImpact['appointments']> {
+  const { employeeId, branchId, startDate, endDate } = request;
   const { startAt, endAt } = getLeaveRange(request);
-  const appointments = await db.queryRows<Appointment>(sql`
-    ${SELECT_APPOINTMENTS}
-    where a.therapist_id = ${request.employeeId} and a.branch_id = ${request.branchId}
-      and a.status in ('pending', 'confirmed') and ${matchStartDates(request.startDate, request.endDate)}
-      and a.start_at < ${endAt} and a.end_at > ${startAt} and a.end_at > ${db.now}
-    order by a.start_at`);
+  const [appointments, calendar] = await Promise.all([
+    db.queryRows<Appointment>(sql`
+      ${SELECT_APPOINTMENTS}
+      where a.therapist_id = ${employeeId} and a.branch_id = ${branchId}
+        and a.status in ('pending', 'confirmed') and ${matchStartDates(startDate, endDate)}
+        and a.start_at < ${endAt} and a.end_at > ${startAt} and a.end_at > ${db.now}
+      order by a.start_at`),
+    loadStaffCalendar(db, { branchId, firstDate: startDate, lastDate: endDate }),
+  ]);
 
-  const substituteFinder = await loadSubstituteFinder(db, appointments);
-  const affectedAppointments: LeaveImpact['appointments'] = [];
-  for (const appointment of appointments) {
-    const substituteId = substituteFinder.findTherapistId(appointment, request.employeeId);
-    affectedAppointments.push({ ...appointment, hasSubstitute: substituteId !== undefined });
-  }
-  return affectedAppointments;
+  const substituteFinder = new SubstituteFinder(calendar);
+  return appointments.map((appointment) => ({
+    ...appointment,
+    hasSubstitute: substituteFinder.findTherapistId(appointment, employeeId) !== undefined,
+  }));
 }
 
 export async function getLeaveImpact(db: Db, scope: Scope, id: string): Promise<LeaveImpact> {
   const request = await getVisibleLeaveRequest(db, scope, id);
   // The caller may be its employee and manage only another branch.
   scope.requireBranch(request.branchId);
-  return {
-    absentColleagues: await listAbsentColleagues(db, request),
-    appointments: await listAffectedAppointments(db, request),
-  };
+  const [absentColleagues, appointments] = await Promise.all([
+    listAbsentColleagues(db, request),
+    listAffectedAppointments(db, request),
+  ]);
+  return { absentColleagues, appointments };
 }

@@ -17,7 +17,7 @@ export async function setLeaveRequestStatus(
 ): Promise<LeaveRequest> {
   const byUserId = scope.userId;
   const { employeeId } = await getVisibleLeaveRequest(tx, scope, id);
-  await lockUser(tx, employeeId);
+  lockUser(tx, employeeId);
   const current = await getLeaveRequest(tx, id);
   const actor = getLeaveActor(current, byUserId);
   const request = await transitionLeaveRequest(tx, current, { status, note, actor, byUserId });

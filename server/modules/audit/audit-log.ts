@@ -1,8 +1,8 @@
 import type { AuditAction } from '@/contract/routes/audit';
 import type { Transaction } from '@/server/db/database';
-import { sql, toInsertValues } from '@/server/db/sql';
+import { insertRows, sql } from '@/server/db/sql';
 
-interface AuditRecord {
+export interface AuditRecord {
   action: AuditAction;
   /** Null for a server command. */
   byUserId: string | null;
@@ -18,13 +18,18 @@ interface AuditRecord {
   note?: string | null;
 }
 
-export async function recordAudit(tx: Transaction, record: AuditRecord): Promise<void> {
-  const row = {
-    ...record,
-    before: JSON.stringify(record.before),
-    after: JSON.stringify(record.after),
-    at: tx.now,
-  };
-  tx.send(sql`insert into audit_entries ${toInsertValues(row)}`);
-  tx.markStale(['audit'], record.branchId ? { branchId: record.branchId } : { allBranches: true });
+export function recordAudits(tx: Transaction, records: readonly AuditRecord[]): void {
+  if (records.length === 0) return;
+  tx.send(
+    insertRows(
+      sql`audit_entries`,
+      records.map((record) => ({ ...record, at: tx.now })),
+    ),
+  );
+  for (const { branchId } of records)
+    tx.markStale(['audit'], branchId ? { branchId } : { allBranches: true });
+}
+
+export function recordAudit(tx: Transaction, record: AuditRecord): void {
+  recordAudits(tx, [record]);
 }

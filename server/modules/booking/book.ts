@@ -46,6 +46,6 @@ export async function bookAppointment(
     tx.queryRow<Appointment>(sql`with appointments as (${insertAppointment}) ${SELECT_APPOINTMENTS}`),
     linkCustomerToBranch(tx, customerId, branchId),
   ]);
-  await recordAppointmentEvent(tx, { type: 'pending', appointment, byUserId: scope.userId });
+  recordAppointmentEvent(tx, { type: 'pending', appointment, byUserId: scope.userId });
   return appointment;
 }

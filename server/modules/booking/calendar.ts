@@ -1,27 +1,37 @@
 import type { Appointment } from '@/contract/routes/appointments';
-import { type BranchCalendar, toEpochMinute } from '@/contract/rules/slots';
+import { type BranchCalendar, type TherapistCalendar, toEpochMinute } from '@/contract/rules/slots';
 import { addDays, toInstant } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
 import { empty, matchOptional, type Sql, sql } from '@/server/db/sql';
 
-export interface CalendarQuery {
+interface CalendarRange {
   branchId: string;
-  serviceId: string;
   therapistId?: string | null;
   /** Reads at most this many therapists. */
   therapistLimit?: number;
   firstDate: string;
   lastDate: string;
+}
+
+export interface CalendarQuery extends CalendarRange {
+  serviceId: string;
   /** An appointment being moved: its own time counts as free and it keeps its duration. */
   moving?: Appointment;
   /** Set for a course visit: a prepaid service is still honoured after it leaves the catalog. */
   courseId?: string | null;
 }
 
+/** The calendar of the therapists who perform one service. */
 export interface ServiceCalendar extends BranchCalendar {
   durationMin: number;
   isBranchActive: boolean;
   isServiceActive: boolean;
+}
+
+/** The calendar of the therapists of every service. Null `serviceIds` means that a therapist performs them all. */
+export interface StaffCalendar extends BranchCalendar {
+  isBranchActive: boolean;
+  therapists: (TherapistCalendar & { serviceIds: string[] | null })[];
 }
 
 /** The FROM and WHERE of a branch's current therapists (alias `e`, with their `rota`) who perform the service. */
@@ -32,37 +42,57 @@ export function fromTherapists(branchId: string, serviceId?: string): Sql {
       and ${serviceId ? sql`(rota.service_ids is null or ${serviceId} = any(rota.service_ids))` : sql`true`}`;
 }
 
-/** Reads, in one statement, everything that the availability rule needs. */
-export async function loadCalendar(db: Db, query: CalendarQuery): Promise<ServiceCalendar> {
-  const { branchId, serviceId, firstDate, lastDate, moving } = query;
+/** Everything that the availability rule needs, as columns of the branch `b`. */
+function selectCalendarColumns(range: CalendarRange, serviceId?: string): Sql {
+  const { branchId, therapistId, therapistLimit, firstDate, lastDate } = range;
   const rangeStart = toInstant(firstDate).toISOString();
   const rangeEnd = toInstant(addDays(lastDate, 1)).toISOString();
+  return sql`
+    b.open_time, b.close_time, b.active as is_branch_active,
+    (select coalesce(json_agg(json_build_object('startDate', start_date, 'endDate', end_date)), '[]')
+      from closures
+      where (branch_id = b.id or branch_id is null) and end_date >= ${firstDate} and start_date <= ${lastDate}
+    ) as closures,
+    to_json(array(
+      select json_build_object(
+        'id', e.user_id, 'hireDate', e.hire_date, 'shifts', rota.shifts,
+        ${serviceId ? empty : sql`'serviceIds', rota.service_ids,`}
+        'bookings', array(
+          select array[epoch_minute(start_at), epoch_minute(end_at)] from appointments
+          where therapist_id = e.user_id and status <> 'cancelled'
+            and start_at >= ${rangeStart} and start_at < ${rangeEnd}),
+        'absences', array(
+          select array[epoch_minute(start_at), epoch_minute(end_at)] from absences
+          where employee_id = e.user_id and end_at > ${rangeStart} and start_at < ${rangeEnd})
+      )
+      ${fromTherapists(branchId, serviceId)} and ${matchOptional(sql`e.user_id`, therapistId)}
+      order by e.user_id ${therapistLimit ? sql`limit ${therapistLimit}` : empty}
+    )) as therapists`;
+}
 
+export async function loadCalendar(db: Db, query: CalendarQuery): Promise<ServiceCalendar> {
+  const { branchId, serviceId, moving } = query;
   const calendar = await db.queryRow<ServiceCalendar>(sql`
-    select b.open_time, b.close_time, s.duration_min, b.active as is_branch_active, s.active as is_service_active,
-      (select coalesce(json_agg(json_build_object('startDate', start_date, 'endDate', end_date)), '[]')
-        from closures
-        where (branch_id = b.id or branch_id is null) and end_date >= ${firstDate} and start_date <= ${lastDate}
-      ) as closures,
-      to_json(array(
-        select json_build_object(
-          'id', e.user_id, 'hireDate', e.hire_date, 'shifts', rota.shifts,
-          'bookings', array(
-            select array[epoch_minute(start_at), epoch_minute(end_at)] from appointments
-            where therapist_id = e.user_id and status <> 'cancelled'
-              and start_at >= ${rangeStart} and start_at < ${rangeEnd}),
-          'absences', array(
-            select array[epoch_minute(start_at), epoch_minute(end_at)] from absences
-            where employee_id = e.user_id and end_at > ${rangeStart} and start_at < ${rangeEnd})
-        )
-        ${fromTherapists(branchId, serviceId)} and ${matchOptional(sql`e.user_id`, query.therapistId)}
-        order by e.user_id ${query.therapistLimit ? sql`limit ${query.therapistLimit}` : empty}
-      )) as therapists
+    select s.duration_min, s.active as is_service_active, ${selectCalendarColumns(query, serviceId)}
     from branches b, services s
     where b.id = ${branchId} and s.id = ${serviceId}`);
 
   if (moving) return releaseOwnTime(calendar, moving);
   return query.courseId ? { ...calendar, isServiceActive: true } : calendar;
+}
+
+export function loadStaffCalendar(db: Db, range: CalendarRange): Promise<StaffCalendar> {
+  return db.queryRow(
+    sql`select ${selectCalendarColumns(range)} from branches b where b.id = ${range.branchId}`,
+  );
+}
+
+/** Who may serve an existing booking of the service, which is honoured also after it leaves the catalog. */
+export function listServiceTherapists(calendar: StaffCalendar, serviceId: string): TherapistCalendar[] {
+  if (!calendar.isBranchActive) return [];
+  return calendar.therapists.filter(
+    ({ serviceIds }) => serviceIds === null || serviceIds.includes(serviceId),
+  );
 }
 
 function releaseOwnTime(calendar: ServiceCalendar, appointment: Appointment): ServiceCalendar {
@@ -85,14 +115,12 @@ export function isBookable(calendar: ServiceCalendar): boolean {
 }
 
 /** Serialises the bookings of each branch-day. Dates are locked in order, so two moves cannot deadlock. */
-export async function lockBranchDays(tx: Transaction, branchId: string, dates: string[]): Promise<void> {
-  await Promise.all([
-    tx.acquireLock(`calendar:${branchId}`, 'shared'),
-    ...[...new Set(dates)].sort().map((date) => tx.acquireLock(`calendar:${branchId}:${date}`)),
-  ]);
+export function lockBranchDays(tx: Transaction, branchId: string, dates: string[]): void {
+  tx.acquireLock(`calendar:${branchId}`, 'shared');
+  for (const date of [...new Set(dates)].sort()) tx.acquireLock(`calendar:${branchId}:${date}`);
 }
 
 /** Waits for the branch's bookings in flight and holds back new ones, while working time is taken away. */
-export function lockBranchCalendar(tx: Transaction, branchId: string): Promise<void> {
-  return tx.acquireLock(`calendar:${branchId}`);
+export function lockBranchCalendar(tx: Transaction, branchId: string): void {
+  tx.acquireLock(`calendar:${branchId}`);
 }

@@ -52,9 +52,8 @@ export async function claimSlot(tx: Transaction, request: SlotRequest): Promise<
   const startAt = new Date(booker === 'desk' ? toEpochMinute(request.startAt) * MINUTE_MS : request.startAt);
   const date = toLocalDate(startAt);
 
-  // One round trip. The statements run in order, so both reads happen under the locks.
-  const [, calendar, futureCount] = await Promise.all([
-    lockBranchDays(tx, request.branchId, moving ? [date, toLocalDate(moving.startAt)] : [date]),
+  lockBranchDays(tx, request.branchId, moving ? [date, toLocalDate(moving.startAt)] : [date]);
+  const [calendar, futureCount] = await Promise.all([
     loadCalendar(tx, { ...request, firstDate: date, lastDate: date }),
     countFutureAppointments(tx, request.customerId, moving?.id),
   ]);

@@ -1,12 +1,12 @@
 import type { Appointment, AppointmentEvent } from '@/contract/routes/appointments';
 import type { Transaction } from '@/server/db/database';
-import { sql } from '@/server/db/sql';
-import { sendNotification } from '../notifications/send-notification';
+import { insertRows, sql } from '@/server/db/sql';
+import { type NewNotification, sendNotifications } from '../notifications/send-notification';
 import { describeAppointment, isAppointmentMessage } from './messages';
 
 interface AppointmentChange {
   type: AppointmentEvent['type'];
-  appointment: Appointment;
+  appointment: Omit<Appointment, 'therapistName'>;
   /** The state before a move or a reassignment. */
   previous?: Appointment;
   /** Null for the sweep. */
@@ -22,30 +22,52 @@ function shouldSendSms({ type, appointment, byUserId }: AppointmentChange, now: 
   return SMS_EVENT_TYPES.includes(type) && isByBranch && isAheadOfVisit;
 }
 
-/** Writes the history row, tells the customer and the therapist, and refreshes open screens. */
-export async function recordAppointmentEvent(tx: Transaction, change: AppointmentChange): Promise<void> {
-  const { type, appointment, previous, byUserId } = change;
-  const { id: refId, branchId } = appointment;
-  const userIds = [appointment.customerId, appointment.therapistId];
-
-  tx.send(sql`
-    insert into appointment_events (appointment_id, type, by_user_id, at)
-    values (${refId}, ${type}, ${byUserId}, ${tx.now})`);
+function listNotifications(change: AppointmentChange, now: Date): NewNotification[] {
+  const { type, appointment, previous } = change;
+  const notifications: NewNotification[] = [];
   if (isAppointmentMessage(type)) {
-    await sendNotification(tx, {
-      userIds,
+    notifications.push({
+      userIds: [appointment.customerId, appointment.therapistId],
       kind: 'appointment',
-      refId,
+      refId: appointment.id,
       texts: describeAppointment(type, appointment),
-      smsUserIds: shouldSendSms(change, tx.now) ? [appointment.customerId] : [],
+      smsUserIds: shouldSendSms(change, now) ? [appointment.customerId] : undefined,
       keepsUnsentSms: type === 'confirmed',
     });
   }
   if (previous && previous.therapistId !== appointment.therapistId) {
     // No refId: the previous therapist can no longer open the appointment.
     const texts = describeAppointment('unassigned', previous);
-    await sendNotification(tx, { userIds: [previous.therapistId], kind: 'appointment', texts });
+    notifications.push({ userIds: [previous.therapistId], kind: 'appointment', texts });
   }
-  tx.markStale(['appointments', 'slots'], { userIds, branchId });
-  if (appointment.courseId) tx.markStale(['courses'], { userIds, branchId });
+  return notifications;
+}
+
+/** Writes the history rows, tells the customers and the therapists, and refreshes open screens. */
+export function recordAppointmentEvents(tx: Transaction, changes: readonly AppointmentChange[]): void {
+  if (changes.length === 0) return;
+  const events = changes.map(({ type, appointment, byUserId }) => ({
+    appointmentId: appointment.id,
+    type,
+    byUserId,
+    at: tx.now,
+  }));
+  tx.send(insertRows(sql`appointment_events`, events));
+  sendNotifications(
+    tx,
+    changes.flatMap((change) => listNotifications(change, tx.now)),
+  );
+
+  for (const { appointment } of changes) {
+    const audience = {
+      userIds: [appointment.customerId, appointment.therapistId],
+      branchId: appointment.branchId,
+    };
+    tx.markStale(['appointments', 'slots'], audience);
+    if (appointment.courseId) tx.markStale(['courses'], audience);
+  }
+}
+
+export function recordAppointmentEvent(tx: Transaction, change: AppointmentChange): void {
+  recordAppointmentEvents(tx, [change]);
 }

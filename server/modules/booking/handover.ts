@@ -1,67 +1,106 @@
 import { ACCESS } from '@/contract/access';
 import type { HandoverCounts } from '@/contract/routes/absences';
 import type { Appointment } from '@/contract/routes/appointments';
-import type { DatePeriod } from '@/contract/rules/leave';
-import { formatDateTime, toLocalDate } from '@/contract/rules/time';
+import { formatDateTime, MINUTE_MS, toLocalDate } from '@/contract/rules/time';
 import type { Transaction } from '@/server/db/database';
-import { matchOptional, sql } from '@/server/db/sql';
-import { sendNotification } from '../notifications/send-notification';
+import { sql } from '@/server/db/sql';
+import {
+  type NewNotification,
+  sendNotification,
+  sendNotifications,
+} from '../notifications/send-notification';
 import { listBranchUserIds } from '../people/roles';
-import { lockBranchCalendar } from './calendar';
-import { recordAppointmentEvent } from './events';
+import { type Booking, listAffectedBookings, type WorkingTimeChange } from './affected-bookings';
+import { loadStaffCalendar, lockBranchCalendar } from './calendar';
+import { recordAppointmentEvents } from './events';
 import { describeAppointment } from './messages';
-import { getAppointment, matchStartDates, SELECT_APPOINTMENTS } from './queries';
-import { loadSubstituteFinder } from './substitute-finder';
+import { SELECT_APPOINTMENTS } from './queries';
+import { SubstituteFinder } from './substitute-finder';
 import { queueWaitlistChecks } from './waitlist-checks';
 
-interface WorkingTimeChange {
-  branchId: string;
-  /** Omitted when the change concerns every therapist. */
-  therapistId?: string;
-  /** Omitted when the change has no end. */
-  period?: DatePeriod;
-  byUserId: string;
+/** An appointment before and after its therapist or its flag changes. */
+interface Handover {
+  previous: Appointment;
+  appointment: Omit<Appointment, 'therapistName'>;
 }
 
-async function assignTherapist(
-  tx: Transaction,
-  previous: Appointment,
-  therapistId: string,
-  byUserId: string,
-): Promise<void> {
-  await tx.execute(
-    sql`update appointments set therapist_id = ${therapistId}, needs_handover = false where id = ${previous.id}`,
+function isReassignment({ previous, appointment }: Handover): boolean {
+  return appointment.therapistId !== previous.therapistId;
+}
+
+function getBookingDate({ range: [start] }: Booking): string {
+  return toLocalDate(start * MINUTE_MS);
+}
+
+/** Locks the appointments of `bookings`, which are in start order, and decides who serves each. */
+async function planHandovers(tx: Transaction, branchId: string, bookings: Booking[]): Promise<Handover[]> {
+  const [first, last] = [bookings[0], bookings.at(-1)];
+  if (!first || !last) return [];
+  const [appointments, calendar] = await Promise.all([
+    tx.queryRows<Appointment>(sql`
+      ${SELECT_APPOINTMENTS}
+      where a.id = any(${bookings.map(({ id }) => id)}) and a.status in ('pending', 'confirmed')
+      order by a.start_at, a.id
+      for no key update of a`),
+    loadStaffCalendar(tx, { branchId, firstDate: getBookingDate(first), lastDate: getBookingDate(last) }),
+  ]);
+
+  const substituteFinder = new SubstituteFinder(calendar);
+  const handovers: Handover[] = [];
+  for (const previous of appointments) {
+    const freeTherapistId = substituteFinder.findTherapistId(previous);
+    const therapistId = freeTherapistId ?? previous.therapistId;
+    const needsHandover = freeTherapistId === undefined;
+    const handover = { previous, appointment: { ...previous, therapistId, needsHandover } };
+    if (isReassignment(handover)) substituteFinder.recordReassignment(previous, therapistId);
+    if (isReassignment(handover) || needsHandover !== previous.needsHandover) handovers.push(handover);
+  }
+  return handovers;
+}
+
+function describeFlagChange({ appointment }: Handover): NewNotification {
+  const userIds = [appointment.customerId];
+  const texts = describeAppointment(
+    appointment.needsHandover ? 'needs_handover' : 'handover_cleared',
+    appointment,
   );
-  const appointment = await getAppointment(tx, previous.id);
-  await recordAppointmentEvent(tx, { type: 'reassigned', appointment, previous, byUserId });
+  return { userIds, smsUserIds: userIds, kind: 'appointment', refId: appointment.id, texts };
 }
 
-async function setNeedsHandover(
+function saveHandovers(
   tx: Transaction,
-  appointment: Appointment,
-  needsHandover: boolean,
-): Promise<void> {
-  const { id: refId, branchId, customerId } = appointment;
-  await tx.execute(sql`update appointments set needs_handover = ${needsHandover} where id = ${refId}`);
-  const texts = describeAppointment(needsHandover ? 'needs_handover' : 'handover_cleared', appointment);
-  await sendNotification(tx, {
-    userIds: [customerId],
-    smsUserIds: [customerId],
-    kind: 'appointment',
-    refId,
-    texts,
-  });
-  tx.markStale(['appointments'], { userIds: [customerId], branchId });
+  handovers: Handover[],
+  { branchId, byUserId }: WorkingTimeChange,
+): void {
+  if (handovers.length === 0) return;
+  const appointments = handovers.map(({ appointment }) => appointment);
+  tx.send(sql`
+    update appointments a set therapist_id = handover.therapist_id, needs_handover = handover.needs_handover
+    from unnest(
+      ${appointments.map(({ id }) => id)}::uuid[],
+      ${appointments.map(({ therapistId }) => therapistId)}::uuid[],
+      ${appointments.map(({ needsHandover }) => needsHandover)}::boolean[]) as handover (id, therapist_id, needs_handover)
+    where a.id = handover.id`);
+
+  const reassignments = handovers.filter(isReassignment);
+  const flagChanges = handovers.filter((handover) => !isReassignment(handover));
+  recordAppointmentEvents(
+    tx,
+    reassignments.map((handover) => ({ ...handover, type: 'reassigned', byUserId })),
+  );
+  sendNotifications(tx, flagChanges.map(describeFlagChange));
+  for (const { appointment } of flagChanges)
+    tx.markStale(['appointments'], { userIds: [appointment.customerId], branchId });
 }
 
-/** Sends one notification for all of `flaggedAppointments`, which are of one branch and in start order. */
-async function notifyDesk(tx: Transaction, flaggedAppointments: Appointment[]): Promise<void> {
-  const [earliest] = flaggedAppointments;
+/** Sends one notification for all of `flaggedHandovers`, which are of one branch and in start order. */
+async function notifyDesk(tx: Transaction, flaggedHandovers: Handover[]): Promise<void> {
+  const earliest = flaggedHandovers[0]?.appointment;
   if (!earliest) return;
   const { branchId, branchName } = earliest;
-  const count = flaggedAppointments.length;
+  const count = flaggedHandovers.length;
   const start = formatDateTime(earliest.startAt);
-  await sendNotification(tx, {
+  sendNotification(tx, {
     userIds: await listBranchUserIds(tx, branchId, ACCESS.desk),
     kind: 'handover',
     branchId,
@@ -75,20 +114,6 @@ async function notifyDesk(tx: Transaction, flaggedAppointments: Appointment[]): 
   });
 }
 
-/** Includes colleagues' flagged appointments, which the therapist may be able to take once time is given back. */
-function lockAffectedAppointments(
-  tx: Transaction,
-  { branchId, therapistId, period }: WorkingTimeChange,
-): Promise<Appointment[]> {
-  return tx.queryRows(sql`
-    ${SELECT_APPOINTMENTS}
-    where a.branch_id = ${branchId} and a.status in ('pending', 'confirmed') and a.end_at > ${tx.now}
-      and ${matchStartDates(period?.startDate ?? toLocalDate(tx.now), period?.endDate)}
-      and (${matchOptional(sql`a.therapist_id`, therapistId)} or a.needs_handover)
-    order by a.start_at, a.id
-    for no key update of a`);
-}
-
 /**
  * Call after writing any change to working time. Of the appointments that can no longer be served, those
  * booked with "any therapist" go to a free colleague and the rest are flagged for the desk. A flagged
@@ -98,31 +123,14 @@ export async function handOverAppointments(
   tx: Transaction,
   change: WorkingTimeChange,
 ): Promise<HandoverCounts> {
-  await lockBranchCalendar(tx, change.branchId);
-  const appointments = await lockAffectedAppointments(tx, change);
-  const substituteFinder = await loadSubstituteFinder(tx, appointments);
-  const flaggedAppointments: Appointment[] = [];
-  const clearedAppointments: Appointment[] = [];
-  let reassignedCount = 0;
+  const { branchId } = change;
+  lockBranchCalendar(tx, branchId);
+  const handovers = await planHandovers(tx, branchId, await listAffectedBookings(tx, change));
+  saveHandovers(tx, handovers, change);
 
-  for (const appointment of appointments) {
-    const therapistId = substituteFinder.findTherapistId(appointment);
-    const needsHandover = therapistId === undefined;
-    if (therapistId && therapistId !== appointment.therapistId) {
-      await assignTherapist(tx, appointment, therapistId, change.byUserId);
-      substituteFinder.recordReassignment(appointment, therapistId);
-      reassignedCount += 1;
-    } else if (needsHandover !== appointment.needsHandover) {
-      (needsHandover ? flaggedAppointments : clearedAppointments).push(appointment);
-    }
-  }
-  // Issued together, so that the statements are pipelined while the calendar is locked.
-  await Promise.all([
-    ...flaggedAppointments.map((appointment) => setNeedsHandover(tx, appointment, true)),
-    ...clearedAppointments.map((appointment) => setNeedsHandover(tx, appointment, false)),
-  ]);
-  await notifyDesk(tx, flaggedAppointments);
-  await queueWaitlistChecks(tx, change.branchId);
-  tx.markStale(['slots', 'rota'], { branchId: change.branchId });
-  return { reassignedCount, flaggedCount: flaggedAppointments.length };
+  const flaggedHandovers = handovers.filter(({ appointment }) => appointment.needsHandover);
+  await notifyDesk(tx, flaggedHandovers);
+  queueWaitlistChecks(tx, branchId);
+  tx.markStale(['slots', 'rota'], { branchId });
+  return { reassignedCount: handovers.filter(isReassignment).length, flaggedCount: flaggedHandovers.length };
 }

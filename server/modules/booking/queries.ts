@@ -4,6 +4,7 @@ import { addDays, toInstant } from '@/contract/rules/time';
 import type { Db, Transaction } from '@/server/db/database';
 import { empty, type Sql, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
+import { lockUser } from '../people/users';
 
 /** Selects from the alias `a`. */
 export const SELECT_APPOINTMENTS = sql`
@@ -41,8 +42,6 @@ export function getAppointment(db: Db, id: string): Promise<Appointment> {
 
 /** Locks the customer, then the appointment, and returns its current state. Applies no scope. */
 export function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
-  tx.send(
-    sql`select 1 from users where id = (select customer_id from appointments where id = ${id}) for no key update`,
-  );
+  lockUser(tx, sql`(select customer_id from appointments where id = ${id})`);
   return tx.queryRow(sql`${SELECT_APPOINTMENTS} where a.id = ${id} for no key update of a`);
 }

@@ -21,8 +21,8 @@ export async function rescheduleAppointment(
 ): Promise<Appointment> {
   const { id, customerId, branchId, serviceId } = await getVisibleAppointment(tx, scope, input.id);
   // Every other writer of this appointment holds the customer's lock or the whole branch calendar's.
-  await lockUser(tx, customerId);
-  await lockBranchDays(tx, branchId, []);
+  lockUser(tx, customerId);
+  lockBranchDays(tx, branchId, []);
   const previous = await getAppointment(tx, id);
 
   const booker = scope.hasBranch(branchId) ? 'desk' : 'customer';
@@ -52,7 +52,7 @@ export async function rescheduleAppointment(
 
   const appointment = await getAppointment(tx, id);
   if (isMoved || slot.therapistId !== previous.therapistId) {
-    await recordAppointmentEvent(tx, {
+    recordAppointmentEvent(tx, {
       type: isMoved ? 'moved' : 'reassigned',
       appointment,
       previous,

@@ -1,15 +1,6 @@
 import type { Appointment } from '@/contract/routes/appointments';
 import { findFreeTherapistIds, type MinuteRange, toEpochMinute } from '@/contract/rules/slots';
-import { toLocalDate } from '@/contract/rules/time';
-import type { Db } from '@/server/db/database';
-import { sql } from '@/server/db/sql';
-import { fromTherapists, loadCalendar, type ServiceCalendar } from './calendar';
-
-/** Services that the same therapists perform, and so share a calendar. */
-interface ServiceGroup {
-  serviceIds: [string, ...string[]];
-  calendar: ServiceCalendar;
-}
+import { listServiceTherapists, type StaffCalendar } from './calendar';
 
 function toMinuteRange({ startAt, endAt }: Appointment): MinuteRange {
   return [toEpochMinute(startAt), toEpochMinute(endAt)];
@@ -17,10 +8,10 @@ function toMinuteRange({ startAt, endAt }: Appointment): MinuteRange {
 
 /** A copy of `calendar` in which `appointment` takes the time of `therapistId`, or nobody's when that is null. */
 function moveBooking(
-  calendar: ServiceCalendar,
+  calendar: StaffCalendar,
   appointment: Appointment,
   therapistId: string | null,
-): ServiceCalendar {
+): StaffCalendar {
   const range = toMinuteRange(appointment);
   const therapists = calendar.therapists.map((therapist) => {
     if (therapist.id === therapistId) return { ...therapist, bookings: [...therapist.bookings, range] };
@@ -30,50 +21,27 @@ function moveBooking(
   return { ...calendar, therapists };
 }
 
-/** Decides in memory who can serve each of a branch's appointments. */
-class SubstituteFinder {
-  constructor(private readonly groups: ServiceGroup[]) {}
+/** Decides in memory who can serve each of a branch's appointments. `calendar` covers all of their dates. */
+export class SubstituteFinder {
+  constructor(private calendar: StaffCalendar) {}
 
   /**
    * The appointment's own therapist, or else a free colleague if the customer chose nobody.
    * `absentTherapistId` previews an absence that is not stored yet.
    */
   findTherapistId(appointment: Appointment, absentTherapistId?: string): string | undefined {
-    const calendar = this.groups.find(({ serviceIds }) =>
-      serviceIds.includes(appointment.serviceId),
-    )?.calendar;
-    // `isServiceActive` is ignored: a booked service is still honoured after it leaves the catalog.
-    if (!calendar?.isBranchActive) return undefined;
-
-    const [start, end] = toMinuteRange(appointment);
-    const releasedCalendar = moveBooking(calendar, appointment, null);
-    const freeIds = findFreeTherapistIds(releasedCalendar, appointment.startAt, end - start).filter(
-      (id) => id !== absentTherapistId,
+    const calendar = moveBooking(this.calendar, appointment, null);
+    const therapists = listServiceTherapists(calendar, appointment.serviceId).filter(
+      ({ id }) => id !== absentTherapistId,
     );
+    const [start, end] = toMinuteRange(appointment);
+    const freeIds = findFreeTherapistIds({ ...calendar, therapists }, appointment.startAt, end - start);
     if (freeIds.includes(appointment.therapistId)) return appointment.therapistId;
     return appointment.anyTherapist ? freeIds[0] : undefined;
   }
 
   /** Makes later searches count `appointment` as booked with `therapistId`, a colleague of its therapist. */
   recordReassignment(appointment: Appointment, therapistId: string): void {
-    for (const group of this.groups) group.calendar = moveBooking(group.calendar, appointment, therapistId);
+    this.calendar = moveBooking(this.calendar, appointment, therapistId);
   }
-}
-
-/** Reads one calendar per group of services. `appointments` are of one branch and in start order. */
-export async function loadSubstituteFinder(db: Db, appointments: Appointment[]): Promise<SubstituteFinder> {
-  const [first, last] = [appointments[0], appointments.at(-1)];
-  if (!first || !last) return new SubstituteFinder([]);
-  const { branchId } = first;
-  const bookedServiceIds = [...new Set(appointments.map(({ serviceId }) => serviceId))];
-  const rows = await db.queryRows<Pick<ServiceGroup, 'serviceIds'>>(sql`
-    select array_agg(service_id) as service_ids from unnest(${bookedServiceIds}::uuid[]) service_id
-    group by array(select e.user_id ${fromTherapists(branchId)} and service_id = any(rota.service_ids) order by 1)`);
-
-  const dates = { firstDate: toLocalDate(first.startAt), lastDate: toLocalDate(last.startAt) };
-  const groups = rows.map(async ({ serviceIds }) => ({
-    serviceIds,
-    calendar: await loadCalendar(db, { branchId, serviceId: serviceIds[0], ...dates }),
-  }));
-  return new SubstituteFinder(await Promise.all(groups));
 }

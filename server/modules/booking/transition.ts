@@ -60,21 +60,17 @@ export async function transitionAppointment(
       initiator.userId,
     );
   }
-  await recordAppointmentEvent(tx, { type: status, appointment, byUserId: initiator.userId });
+  recordAppointmentEvent(tx, { type: status, appointment, byUserId: initiator.userId });
   return appointment;
 }
 
 /** `current` comes from `lockAppointment`. */
-export async function checkInAppointment(
-  tx: Transaction,
-  current: Appointment,
-  byUserId: string,
-): Promise<Appointment> {
+export function checkInAppointment(tx: Transaction, current: Appointment, byUserId: string): Appointment {
   if (current.checkedInAt) return current;
   if (!canCheckIn(current, tx.now)) throw new ApiError('invalid_transition');
 
   tx.send(sql`update appointments set checked_in_at = ${tx.now} where id = ${current.id}`);
   const appointment = { ...current, checkedInAt: tx.now.toISOString() };
-  await recordAppointmentEvent(tx, { type: 'checked_in', appointment, byUserId });
+  recordAppointmentEvent(tx, { type: 'checked_in', appointment, byUserId });
   return appointment;
 }

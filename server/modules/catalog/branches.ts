@@ -3,19 +3,7 @@ import type { ParsedInput } from '@/contract/routes';
 import type { Branch } from '@/contract/routes/catalog';
 import { foldText } from '@/contract/rules/text';
 import type { Db, Transaction } from '@/server/db/database';
-import { type Sql, sql, toAssignments, toInsertValues } from '@/server/db/sql';
-import type { Scope } from '@/server/http/scope';
-
-/**
- * Like `scope.matchBranch`, but lists the branches of a chain-wide scope too, so that PostgreSQL can use an
- * index that starts with `column`.
- */
-export function matchEachBranch(scope: Scope, column: Sql, namedBranchId: string | undefined): Sql {
-  const isChainWide = !namedBranchId && scope.branchIds === 'all';
-  return isChainWide
-    ? sql`${column} = any(array(select id from branches))`
-    : scope.matchBranch(column, namedBranchId);
-}
+import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
 
 export function getBranch(db: Db, branchId: string): Promise<Branch> {
   return db.queryRow(sql`select * from branches where id = ${branchId}`);

@@ -58,14 +58,14 @@ export async function updateItem<Kind extends ItemKind>(
   return recordItemChange(tx, await getItem(tx, kind, id), previous.priceVnd, byUserId);
 }
 
-async function recordItemChange<Item extends Service | Product>(
+function recordItemChange<Item extends Service | Product>(
   tx: Transaction,
   item: Item,
   previousPriceVnd: number | null,
   byUserId: string,
-): Promise<Item> {
+): Item {
   if (item.priceVnd !== previousPriceVnd) {
-    await recordAudit(tx, {
+    recordAudit(tx, {
       action: 'price_changed',
       byUserId,
       branchId: null,

@@ -4,7 +4,8 @@ import { shiftMonth, toInstant } from '@/contract/rules/time';
 import { queryPage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
-import { matchReportBranch } from '../finance/report-scope';
+import { getHolderScope } from '../finance/report-scope';
+import { matchFigureBranch } from '../report-totals/queries';
 import { getCourse, lockCourse, selectCourses } from './queries';
 import { getCourseTotals } from './totals';
 import { extendCourse } from './validity';
@@ -62,5 +63,5 @@ export const soldCourseHandlers: Handlers<typeof soldCourseRoutes> = {
   },
 
   getCourseTotals: ({ db, scope, input }) =>
-    getCourseTotals(db, matchReportBranch(scope, sql`branch_id`, input), input.month),
+    getCourseTotals(db, matchFigureBranch(getHolderScope(scope, input), input.branchId), input.month),
 };

@@ -35,7 +35,7 @@ async function finishPlanChange(
   const plan = await getCoursePlan(tx, change.id);
   if (!canFinishInTime(plan)) throw createFieldError('validMonths', 'validity_too_short');
   if (plan.priceVnd !== change.previousPriceVnd) {
-    await recordAudit(tx, {
+    recordAudit(tx, {
       action: 'price_changed',
       byUserId: change.byUserId,
       branchId: null,

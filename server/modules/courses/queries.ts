@@ -60,10 +60,7 @@ export function getCourseRecord(db: Db, id: string): Promise<CourseRecord> {
 }
 
 /** Locks the customer, which every writer of a course and of its visits does first. Applies no scope. */
-export async function lockCourse(tx: Transaction, id: string): Promise<CourseRecord> {
-  const { customerId } = await tx.queryRow<{ customerId: string }>(
-    sql`select customer_id from courses where id = ${id}`,
-  );
-  const [, course] = await Promise.all([lockUser(tx, customerId), getCourseRecord(tx, id)]);
-  return course;
+export function lockCourse(tx: Transaction, id: string): Promise<CourseRecord> {
+  lockUser(tx, sql`(select customer_id from courses where id = ${id})`);
+  return getCourseRecord(tx, id);
 }

@@ -54,11 +54,11 @@ export async function importCourses(
  * Closes the sessions that are neither used nor booked, and returns them with the amount to pay back.
  * `course` comes from `lockCourse`. The caller moves the money and records the audit entry.
  */
-export async function refundUnusedSessions(
+export function refundUnusedSessions(
   tx: Transaction,
   course: CourseRecord,
   byUserId: string,
-): Promise<{ sessions: number; amountVnd: number }> {
+): { sessions: number; amountVnd: number } {
   if (course.expiresOn < toLocalDate(tx.now)) throw new ApiError('course_expired');
   const unbooked = getUnbookedPart(course);
   if (unbooked.sessions === 0) throw new ApiError('course_used_up');

@@ -3,26 +3,24 @@ import { getMonthBounds } from '@/contract/rules/time';
 import type { Db } from '@/server/db/database';
 import { type Sql, sql } from '@/server/db/sql';
 
-/**
- * One month of the courses sold by the branches that `branchCondition` admits, a condition on `branch_id`.
- * The debt is worked back from today's balances, so a recent month reads few entries however long the ledger is.
- */
+/** One month of the courses sold by the branches that `branchCondition` admits, a condition on `report_figures`. */
 export function getCourseTotals(db: Db, branchCondition: Sql, month: string): Promise<CourseTotals> {
-  const { firstDate, lastDate } = getMonthBounds(month);
+  const firstDate = `${month}-01`;
+  const sumMonth = (column: Sql, metrics: Sql): Sql =>
+    sql`coalesce(sum(${column}) filter (where date = ${firstDate} and metric in (${metrics})), 0)`;
   return db.queryRow(sql`
     select
-      count(*) filter (where type = 'sold') as sold_count,
-      coalesce(sum(amount_vnd) filter (where type = 'sold'), 0) as sold_vnd,
-      coalesce(sum(amount_vnd) filter (where type = 'imported'), 0) as imported_vnd,
-      count(*) filter (where type = 'used') as used_count,
-      coalesce(-sum(amount_vnd) filter (where type = 'used'), 0) as used_vnd,
-      coalesce(-sum(amount_vnd) filter (where type = 'refunded'), 0) as refunded_vnd,
-      coalesce(-sum(amount_vnd) filter (where type in ('expired', 'reinstated')), 0) as expired_vnd,
-      (select coalesce(sum(balance_vnd), 0) from courses where ${branchCondition} and sessions_open > 0)
-        - (select coalesce(sum(amount_vnd), 0) from course_entries where ${branchCondition} and date > ${lastDate})
-        as owed_vnd
-    from course_entries
-    where ${branchCondition} and date between ${firstDate} and ${lastDate}`);
+      ${sumMonth(sql`quantity`, sql`'courses_sold'`)} as sold_count,
+      ${sumMonth(sql`amount_vnd`, sql`'courses_sold'`)} as sold_vnd,
+      ${sumMonth(sql`amount_vnd`, sql`'courses_imported'`)} as imported_vnd,
+      ${sumMonth(sql`quantity`, sql`'courses_used'`)} as used_count,
+      -${sumMonth(sql`amount_vnd`, sql`'courses_used'`)} as used_vnd,
+      -${sumMonth(sql`amount_vnd`, sql`'courses_refunded'`)} as refunded_vnd,
+      -${sumMonth(sql`amount_vnd`, sql`'courses_expired', 'courses_reinstated'`)} as expired_vnd,
+      coalesce(sum(amount_vnd), 0) as owed_vnd
+    from report_figures
+    where ${branchCondition} and date <= ${firstDate} and metric in (
+      'courses_sold', 'courses_imported', 'courses_used', 'courses_refunded', 'courses_expired', 'courses_reinstated')`);
 }
 
 /**

@@ -90,7 +90,7 @@ export async function extendCourse(
   if (course.sessionsOpen + reinstatedCount === 0) throw new ApiError('course_used_up');
 
   tx.send(sql`update courses set expires_on = ${expiresOn} where id = ${id}`);
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'course_extended',
     byUserId,
     branchId,
@@ -101,7 +101,7 @@ export async function extendCourse(
     after: expiresOn,
     note: reason,
   });
-  await sendNotification(tx, {
+  sendNotification(tx, {
     userIds: [customerId],
     kind: 'course',
     refId: id,

@@ -50,7 +50,7 @@ export const customersHandlers: Handlers<typeof customersRoutes> = {
     const { branchId } = await tx.queryRow<{ branchId: string | null }>(
       sql`select created_at_branch_id as branch_id from users where id = ${id}`,
     );
-    await recordAudit(tx, { action: 'phone_changed', byUserId: scope.userId, branchId, subjectUserId: id });
+    recordAudit(tx, { action: 'phone_changed', byUserId: scope.userId, branchId, subjectUserId: id });
     return { ...customer, phone };
   },
 

@@ -3,26 +3,27 @@ import { addMinutes, DAY_MINUTES, toLocalDate } from '@/contract/rules/time';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
-import { matchStartDates } from '../booking/queries';
-import { matchEachBranch } from '../catalog/branches';
+import { matchFigureBranch } from '../report-totals/queries';
+import { selectBranchStock } from './branch-stock';
 
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
 export function getDashboard(db: Db, scope: Scope, branchId: string | undefined): Promise<Dashboard> {
-  const isInScope = matchEachBranch(scope, sql`branch_id`, branchId);
-  const today = toLocalDate(db.now);
   const weekAgo = addMinutes(db.now, -WEEK_MINUTES);
-  const selectIncome = sql`select coalesce(sum(amount_vnd), 0) from finance_entries where kind = 'income' and ${isInScope}`;
+  // Listed also for the whole chain, so that PostgreSQL can use an index that starts with the branch.
+  const branchIds = sql`array(select id from branches where ${scope.matchBranch(sql`id`, branchId)})`;
 
   return db.queryRow(sql`
-    select count(*) filter (where a.status <> 'cancelled') as bookings_today,
-      count(*) filter (where a.status = 'completed') as completed_today,
-      (${selectIncome} and date = ${today}) as revenue_today_vnd,
-      (${selectIncome} and date = ${toLocalDate(weekAgo)} and created_at <= ${weekAgo}) as revenue_last_week_vnd,
-      (select count(*) from branch_stock join branches b on b.id = branch_id
-        where is_low and b.active and ${isInScope}) as low_stock_count,
-      (select count(*) from leave_requests r join employees e on e.user_id = r.employee_id
-        where r.status = 'pending' and ${isInScope}) as pending_leave_count
-    from appointments a
-    where ${isInScope} and ${matchStartDates(today, today)}`);
+    select coalesce(sum(quantity) filter (where metric = 'booked_appointments'), 0) as bookings_today,
+      coalesce(sum(quantity) filter (where metric = 'completed_appointments'), 0) as completed_today,
+      coalesce(sum(amount_vnd) filter (where metric = 'income'), 0) as revenue_today_vnd,
+      (select coalesce(sum(amount_vnd), 0) from finance_entries
+        where kind = 'income' and branch_id = any(${branchIds})
+          and date = ${toLocalDate(weekAgo)} and created_at <= ${weekAgo}) as revenue_last_week_vnd,
+      (select coalesce(sum(low_stock_count), 0) from (${selectBranchStock(scope, branchId)}) stock) as low_stock_count,
+      (select count(*) from leave_requests r left join employees e on e.user_id = r.employee_id
+        where r.status = 'pending' and ${scope.matchBranch(sql`e.branch_id`, branchId)}) as pending_leave_count
+    from report_figures
+    where metric in ('booked_appointments', 'completed_appointments', 'income')
+      and date = ${toLocalDate(db.now)} and ${matchFigureBranch(scope, branchId)}`);
 }

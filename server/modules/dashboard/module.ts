@@ -5,7 +5,8 @@ import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
 import type { ServerModule } from '@/server/module';
 import { matchStartDates, SELECT_APPOINTMENTS } from '../booking/queries';
-import { matchReportBranch } from '../finance/report-scope';
+import { getHolderScope } from '../finance/report-scope';
+import { selectBranchStock } from './branch-stock';
 import { getDashboard } from './figures';
 
 const handlers: Handlers<typeof dashboardRoutes> = {
@@ -29,14 +30,7 @@ const handlers: Handlers<typeof dashboardRoutes> = {
 
   async listBranchStock({ db, scope, input }) {
     const branches = await db.queryRows<BranchStock>(sql`
-      select b.id, b.name,
-        coalesce(sum(s.quantity), 0) as unit_count,
-        coalesce(sum(s.quantity::numeric * s.price_vnd), 0) as retail_value_vnd,
-        count(*) filter (where s.is_low and b.active) as low_stock_count
-      from branches b left join branch_stock s on s.branch_id = b.id
-      where ${matchReportBranch(scope, sql`b.id`, input)}
-      group by b.id
-      order by b.search_name, b.id`);
+      ${selectBranchStock(getHolderScope(scope, input), input.branchId)} order by b.search_name, b.id`);
     return toSinglePage(branches);
   },
 };

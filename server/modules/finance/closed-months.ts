@@ -2,24 +2,24 @@ import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 
 /** A posting takes it `shared` and closing a month `exclusive`, so no entry slips in while a month closes. */
-export async function lockMonth(
+export function lockMonth(
   tx: Transaction,
   branchId: string,
   month: string,
   mode: 'shared' | 'exclusive',
 ): Promise<{ isClosed: boolean }> {
-  await tx.acquireLock(`finance-month:${branchId}:${month}`, mode);
+  tx.acquireLock(`finance-month:${branchId}:${month}`, mode);
   return tx.queryRow(sql`
     select exists (select 1 from closed_months where branch_id = ${branchId} and month = ${month}) as is_closed`);
 }
 
 /** The caller holds the month's exclusive lock. */
-export async function setMonthClosed(
+export function setMonthClosed(
   tx: Transaction,
   { branchId, month }: { branchId: string; month: string },
   isClosed: boolean,
-): Promise<void> {
-  await tx.execute(
+): void {
+  tx.send(
     isClosed
       ? sql`insert into closed_months (branch_id, month) values (${branchId}, ${month})`
       : sql`delete from closed_months where branch_id = ${branchId} and month = ${month}`,

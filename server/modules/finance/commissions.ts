@@ -30,7 +30,7 @@ export async function settleCommission(
   if (!percent) return;
 
   const amountVnd = applyPercent(currentVnd, percent) - applyPercent(previousVnd, percent);
-  await tx.execute(sql`
+  tx.send(sql`
     insert into commission_entries (employee_id, branch_id, source_type, source_id, base_vnd, percent, amount_vnd, at)
     values (${employeeId}, ${branchId}, ${sourceType}, ${sourceId},
       ${currentVnd - previousVnd}, ${percent}, ${amountVnd}, ${tx.now})`);

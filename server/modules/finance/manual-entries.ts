@@ -22,7 +22,7 @@ export async function createManualEntry(
 
   const note = entry.note || null;
   const id = await postFinanceEntry(tx, { ...entry, note, byUserId });
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'finance_entry_added',
     byUserId,
     branchId,
@@ -39,13 +39,13 @@ export async function reverseManualEntry(
   scope: Scope,
   { id, note }: ParsedInput<'reverseFinanceEntry'>,
 ): Promise<string> {
-  await tx.acquireLock(`finance-entry:${id}`);
+  tx.acquireLock(`finance-entry:${id}`);
   const original = await getFinanceEntry(tx, scope, id);
   if (!isEntryReversible(original)) throw new ApiError('entry_not_reversible');
 
   const { branchId, kind, category, date } = original;
   const byUserId = scope.userId;
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'finance_entry_reversed',
     byUserId,
     branchId,

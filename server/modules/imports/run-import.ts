@@ -51,7 +51,7 @@ async function commitImport<Row extends ImportRow, Change>(
   byUserId: string,
 ): Promise<ImportOutcome> {
   const { kind, branchId } = importer;
-  await tx.acquireLock(`import:${kind}:${branchId}`);
+  tx.acquireLock(`import:${kind}:${branchId}`);
   const plan = await planImport(tx, importer, rows);
   if (plan.problems.length > 0) return toOutcome(plan, false);
   if (plan.changes.length === 0) return toOutcome(plan, true);
@@ -67,7 +67,7 @@ async function commitImport<Row extends ImportRow, Change>(
 
   const { language } = await getUser(tx, byUserId);
   const subjectName = IMPORT_LAYOUTS[kind].title[language];
-  await recordAudit(tx, { action: 'file_imported', byUserId, branchId, subjectName, after: writtenRowCount });
+  recordAudit(tx, { action: 'file_imported', byUserId, branchId, subjectName, after: writtenRowCount });
   return toOutcome(plan, true);
 }
 

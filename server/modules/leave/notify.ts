@@ -43,7 +43,7 @@ async function listApproverIds(db: Db, { branchId, employeeId }: LeaveRequest): 
 }
 
 export async function notifyApprovers(tx: Transaction, request: LeaveRequest): Promise<void> {
-  await sendNotification(tx, {
+  sendNotification(tx, {
     userIds: await listApproverIds(tx, request),
     kind: 'leave_approval',
     refId: request.id,
@@ -52,8 +52,8 @@ export async function notifyApprovers(tx: Transaction, request: LeaveRequest): P
   });
 }
 
-export async function notifyRequester(tx: Transaction, request: LeaveRequest): Promise<void> {
-  await sendNotification(tx, {
+export function notifyRequester(tx: Transaction, request: LeaveRequest): void {
+  sendNotification(tx, {
     userIds: [request.employeeId],
     kind: 'leave',
     refId: request.id,

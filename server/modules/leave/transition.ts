@@ -29,12 +29,10 @@ export async function transitionLeaveRequest(
     decidedAt: tx.now,
     decisionNote: note || null,
   };
-  await tx.execute(
-    sql`update leave_requests set ${toAssignments({ status, ...decision })} where id = ${current.id}`,
-  );
+  tx.send(sql`update leave_requests set ${toAssignments({ status, ...decision })} where id = ${current.id}`);
 
   const request = await getLeaveRequest(tx, current.id);
-  if (decision) await notifyRequester(tx, request);
+  if (decision) notifyRequester(tx, request);
   tx.markStale(['leave'], { userIds: [request.employeeId], branchId: request.branchId });
   return request;
 }

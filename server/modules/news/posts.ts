@@ -48,7 +48,7 @@ export async function publishPost(
   const audience = await tx.queryRows<{ userId: string }>(sql`
     select audience.user_id from news_posts p cross join lateral (${SELECT_AUDIENCE}) audience where p.id = ${id}`);
   const userIds = audience.map((reader) => reader.userId);
-  await sendNotification(tx, { userIds, kind: 'news', refId: id, texts: describePost(input.title) });
+  sendNotification(tx, { userIds, kind: 'news', refId: id, texts: describePost(input.title) });
   markAudienceStale(tx, input.branchId);
   return getPost(tx, scope, id);
 }

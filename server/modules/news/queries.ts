@@ -27,11 +27,11 @@ export function matchManaged(scope: Scope): Sql {
 
 function selectPosts(scope: Scope): Sql {
   return sql`
-    select p.*, b.name as branch_name, u.name as author_name, r.read_at
-    from news_posts p
-    join users u on u.id = p.author_id
-    left join branches b on b.id = p.branch_id
-    left join news_reads r on r.post_id = p.id and r.user_id = ${scope.userId}`;
+    select p.*,
+      (select name from branches where id = p.branch_id) as branch_name,
+      (select name from users where id = p.author_id) as author_name,
+      (select read_at from news_reads where post_id = p.id and user_id = ${scope.userId}) as read_at
+    from news_posts p`;
 }
 
 export function selectFeed(scope: Scope): Sql {

@@ -4,9 +4,9 @@ import { addMinutes, DAY_MINUTES } from '@/contract/rules/time';
 import { idInputSchema, type Language } from '@/contract/schemas';
 import type { Database, Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
-import { enqueueJob, type Job } from '@/server/jobs/job';
+import { enqueueJobs, type Job } from '@/server/jobs/job';
 import type { Services } from '@/server/services';
-import { type Recipient, selectRecipients } from './recipients';
+import { fromMessageRecipients, type Recipient, selectRecipients } from './recipients';
 
 /** A message that is still unsent after its time to live is dropped. */
 const CHANNELS = {
@@ -21,19 +21,20 @@ const EMAIL_FOOTERS: Record<Language, string> = {
 
 export type NotificationTexts = Record<Language, { title: string; body: string }>;
 
+type Channel = keyof typeof CHANNELS;
+
 interface MessageContent {
-  channel: keyof typeof CHANNELS;
   kind: NotificationKind;
   texts: NotificationTexts;
 }
 
-interface NewMessages extends MessageContent {
+interface NewMessage extends MessageContent {
   userIds: readonly string[];
   refId?: string;
   subjectUserId?: string;
 }
 
-type OutgoingMessage = MessageContent & { userId: string };
+type OutgoingMessage = MessageContent & { userId: string; channel: Channel };
 
 /** The `sending` status commits before the gateway is called, so a job that reruns after a crash sends nothing. */
 async function claimMessage(tx: Transaction, id: string): Promise<OutgoingMessage | undefined> {
@@ -51,7 +52,7 @@ async function claimMessage(tx: Transaction, id: string): Promise<OutgoingMessag
 async function sendMessage(message: OutgoingMessage, { database, sms, mail }: Services): Promise<void> {
   const recipient = await database
     .getReader()
-    .findRow<Recipient>(selectRecipients([message.userId], message.kind));
+    .findRow<Recipient>(selectRecipients(sql`${[message.userId]}`, sql`${message.kind}::text`));
   if (!recipient) return;
   const { phone, email, language } = recipient;
   const { title, body } = message.texts[language];
@@ -82,29 +83,29 @@ export const deliverMessageJob: Job<{ id: string }> = {
   },
 };
 
-/** Stores one message for each of `userIds` whose settings allow its kind and channel. */
-export async function queueMessages(tx: Transaction, messages: NewMessages): Promise<void> {
-  const { userIds, channel, kind, refId, subjectUserId, texts } = messages;
+/** Stores each message once for each of its `userIds` whose settings allow its kind and `channel`. */
+export function queueMessages(tx: Transaction, channel: Channel, messages: readonly NewMessage[]): void {
+  if (messages.length === 0) return;
   const { addressColumn, timeToLiveMinutes } = CHANNELS[channel];
   const status = channel === 'sms' && isInQuietHours(tx.now) ? 'deferred' : 'queued';
-  const rows = await tx.queryRows<{ id: string }>(sql`
+  const insertMessages = sql`
     insert into outgoing_messages (user_id, channel, status, kind, ref_id, subject_user_id, texts, expires_at)
-    select id, ${channel}, ${status}, ${kind}, ${refId}, ${subjectUserId}, ${JSON.stringify(texts)},
+    select recipient.id, ${channel}, ${status}, kind, "refId", "subjectUserId", texts,
       ${addMinutes(tx.now, timeToLiveMinutes)}
-    from (${selectRecipients(userIds, kind)}) recipient
-    where ${addressColumn} is not null
-    returning id`);
-  if (status === 'deferred') return;
-  for (const { id } of rows) await enqueueJob(tx, deliverMessageJob, { id });
+    ${fromMessageRecipients(messages)}
+    where ${addressColumn} is not null`;
+  if (status === 'deferred') tx.send(insertMessages);
+  else enqueueJobs(tx, deliverMessageJob, sql`${insertMessages} returning id`);
 }
 
 export async function queueDeferredMessages(database: Database): Promise<void> {
   await database.runTransaction(async (tx) => {
     if (isInQuietHours(tx.now)) return;
-    const rows = await tx.queryRows<{ id: string }>(
+    enqueueJobs(
+      tx,
+      deliverMessageJob,
       sql`update outgoing_messages set status = 'queued' where status = 'deferred' returning id`,
     );
-    for (const { id } of rows) await enqueueJob(tx, deliverMessageJob, { id });
   });
 }
 

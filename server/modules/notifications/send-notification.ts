@@ -1,8 +1,8 @@
 import type { NotificationKind } from '@/contract/routes/notifications';
 import type { Transaction } from '@/server/db/database';
-import { matchAnyId, sql } from '@/server/db/sql';
+import { type Sql, sql } from '@/server/db/sql';
 import { type NotificationTexts, queueMessages } from './outgoing-messages';
-import { selectRecipients } from './recipients';
+import { fromMessageRecipients } from './recipients';
 
 export type { NotificationTexts };
 
@@ -23,32 +23,36 @@ export interface NewNotification {
   emailTexts?: NotificationTexts;
 }
 
-/** Notifies the users whose settings allow `kind`. Without SMS or e-mail it takes one statement. */
-export async function sendNotification(tx: Transaction, notification: NewNotification): Promise<void> {
-  const {
-    kind,
-    refId,
-    branchId,
-    subjectUserId,
-    texts,
-    smsUserIds = [],
-    keepsUnsentSms,
-    emailTexts,
-  } = notification;
-  const userIds = [...new Set(notification.userIds)];
-  if (userIds.length === 0) return;
+function deleteSupersededSms(notifications: readonly NewNotification[]): Sql {
+  const keys = notifications
+    .filter(({ refId, keepsUnsentSms }) => refId && !keepsUnsentSms)
+    .map(({ userIds, refId }) => ({ userIds, refId }));
+  return sql`
+    delete from outgoing_messages
+    using json_to_recordset(${JSON.stringify(keys)}) as key ("userIds" uuid[], "refId" uuid)
+    where user_id = any(key."userIds") and ref_id = key."refId" and channel = 'sms'`;
+}
 
-  const supersededRefId = keepsUnsentSms ? null : refId;
+/** Notifies the users whose settings allow each `kind`. Each channel takes one statement for the whole list. */
+export function sendNotifications(tx: Transaction, notifications: readonly NewNotification[]): void {
+  if (notifications.every(({ userIds }) => userIds.length === 0)) return;
   tx.send(sql`
-    with superseded as (
-      delete from outgoing_messages where ${matchAnyId(sql`user_id`, userIds)} and ref_id = (select ${supersededRefId}::uuid) and channel = 'sms'
-    )
+    with superseded as (${deleteSupersededSms(notifications)})
     insert into notifications (user_id, kind, ref_id, branch_id, subject_user_id, texts, created_at)
-    select id, ${kind}, ${refId}, ${branchId}, ${subjectUserId}, ${JSON.stringify(texts)}, ${tx.now}
-    from (${selectRecipients(userIds, kind)}) recipient`);
-  tx.markStale(['notifications'], { userIds });
+    select recipient.id, kind, "refId", "branchId", "subjectUserId", texts, ${tx.now}
+    ${fromMessageRecipients(notifications)}`);
+  for (const { userIds } of notifications) tx.markStale(['notifications'], { userIds });
 
-  if (smsUserIds.length > 0)
-    await queueMessages(tx, { ...notification, channel: 'sms', userIds: smsUserIds });
-  if (emailTexts) await queueMessages(tx, { ...notification, channel: 'email', texts: emailTexts });
+  const smsMessages = notifications.flatMap((notification) =>
+    notification.smsUserIds ? [{ ...notification, userIds: notification.smsUserIds }] : [],
+  );
+  const emailMessages = notifications.flatMap((notification) =>
+    notification.emailTexts ? [{ ...notification, texts: notification.emailTexts }] : [],
+  );
+  queueMessages(tx, 'sms', smsMessages);
+  queueMessages(tx, 'email', emailMessages);
+}
+
+export function sendNotification(tx: Transaction, notification: NewNotification): void {
+  sendNotifications(tx, [notification]);
 }

@@ -65,23 +65,23 @@ export async function requestCheckoutUrl(
   return checkoutUrl;
 }
 
-async function recordPaymentFailure(tx: Transaction, order: Order, reference: string): Promise<void> {
+function recordPaymentFailure(tx: Transaction, order: Order, reference: string): void {
   tx.send(sql`update card_payments set status = 'failed' where id = ${reference}`);
   if (!isAwaitingCardPayment(order)) return;
   tx.send(sql`update orders set pay_status = 'failed' where id = ${order.id}`);
-  await recordOrderEvent(tx, order, 'payment_failed', null);
+  recordOrderEvent(tx, order, 'payment_failed', null);
 }
 
 async function recordPaymentSuccess(tx: Transaction, order: Order, reference: string): Promise<void> {
   if (!hasReceivedPayment(order.payStatus)) {
     tx.send(sql`update orders set pay_status = 'paid' where id = ${order.id}`);
-    await recordOrderEvent(tx, order, 'paid', null);
+    recordOrderEvent(tx, order, 'paid', null);
   }
   if (isAwaitingCardPayment(order)) {
     tx.send(sql`update card_payments set status = 'paid' where id = ${reference}`);
     await notifyDeskOfOrder(tx, order);
   } else {
-    await requestSurplusRefund(tx, order.id, reference);
+    requestSurplusRefund(tx, order.id, reference);
     markOrderStale(tx, order);
   }
 }
@@ -97,7 +97,7 @@ export async function applyPaymentConfirmation(
   // Read again under the lock, since a concurrent confirmation may have changed the status.
   const payment = await tx.queryRow<CardPayment>(selectPayment);
   if (status === 'failed') {
-    if (payment.status === 'pending') await recordPaymentFailure(tx, order, reference);
+    if (payment.status === 'pending') recordPaymentFailure(tx, order, reference);
     return;
   }
   if (amountVnd !== payment.amountVnd) throw new ApiError('wrong_payment_amount');

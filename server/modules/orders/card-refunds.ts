@@ -34,8 +34,8 @@ async function recordRefundSuccess(tx: Transaction, refund: PendingRefund): Prom
   if (updatedCount === 0) return;
 
   markRefundedIfSettled(tx, order.id);
-  await recordOrderEvent(tx, order, 'refunded', null);
-  await notifyCustomer(tx, order, describeCardRefund(order, refund.amountVnd));
+  recordOrderEvent(tx, order, 'refunded', null);
+  notifyCustomer(tx, order, describeCardRefund(order, refund.amountVnd));
 }
 
 async function recordRefundFailure(tx: Transaction, refund: PendingRefund): Promise<void> {
@@ -73,21 +73,17 @@ export const sendRefundsJob: Job<{ orderId: string }> = {
 };
 
 /** Queues a refund of the payment that paid the order. Requires `order.canRefundToCard`. */
-export async function requestOrderRefund(tx: Transaction, orderId: string, amountVnd: number): Promise<void> {
+export function requestOrderRefund(tx: Transaction, orderId: string, amountVnd: number): void {
   tx.send(sql`
     update card_payments set status = 'refunding', refund_vnd = ${amountVnd}
     where order_id = ${orderId} and status = 'paid'`);
-  await enqueueJob(tx, sendRefundsJob, { orderId });
+  enqueueJob(tx, sendRefundsJob, { orderId });
 }
 
 /** Queues the full refund of a payment that arrived after a cancellation or after another payment. */
-export async function requestSurplusRefund(
-  tx: Transaction,
-  orderId: string,
-  reference: string,
-): Promise<void> {
+export function requestSurplusRefund(tx: Transaction, orderId: string, reference: string): void {
   tx.send(
     sql`update card_payments set status = 'refunding', refund_vnd = amount_vnd where id = ${reference}`,
   );
-  await enqueueJob(tx, sendRefundsJob, { orderId });
+  enqueueJob(tx, sendRefundsJob, { orderId });
 }

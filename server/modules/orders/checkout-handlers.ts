@@ -6,7 +6,7 @@ import { isAwaitingCardPayment } from '@/contract/rules/order-status';
 import { toSinglePage } from '@/server/db/pagination';
 import { sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
-import { releaseIdempotencyKey } from '@/server/http/release-idempotency-key';
+import { releaseIdempotencyKey } from '@/server/http/idempotency';
 import { createPaymentAttempt, requestCheckoutUrl } from './card-payments';
 import { placeOrder } from './place-order';
 import { getOrder, lockOrder } from './queries';
@@ -84,7 +84,7 @@ export const checkoutHandlers: Handlers<CheckoutRoutes> = {
         await database.runTransaction(async (tx) => {
           if (!needsCheckoutUrl(await lockOrder(tx, order.id))) return;
           await cancelOrderAsSystem(tx, order.id);
-          await releaseIdempotencyKey(tx, userId, request.headers);
+          releaseIdempotencyKey(tx, userId, request.headers);
         });
         throw error;
       }

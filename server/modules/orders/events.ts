@@ -16,7 +16,7 @@ export function notifyCustomer(
   order: Order,
   texts: NotificationTexts,
   emailTexts?: NotificationTexts,
-): Promise<void> {
+): void {
   return sendNotification(tx, {
     userIds: [order.customerId],
     kind: 'order',
@@ -29,7 +29,7 @@ export function notifyCustomer(
 /** Announces an order that the branch can start to pack. */
 export async function notifyDeskOfOrder(tx: Transaction, order: Order): Promise<void> {
   const userIds = await listBranchUserIds(tx, order.branchId, ACCESS.desk);
-  await sendNotification(tx, {
+  sendNotification(tx, {
     userIds,
     kind: 'order',
     refId: order.id,
@@ -38,16 +38,16 @@ export async function notifyDeskOfOrder(tx: Transaction, order: Order): Promise<
 }
 
 /** Writes the timeline row, refreshes open screens and notifies the customer, except of a counter sale. */
-export async function recordOrderEvent(
+export function recordOrderEvent(
   tx: Transaction,
   order: Order,
   type: OrderEvent['type'],
   byUserId: string | null,
-): Promise<void> {
+): void {
   tx.send(sql`
     insert into order_events (order_id, type, by_user_id, at) values (${order.id}, ${type}, ${byUserId}, ${tx.now})`);
   markOrderStale(tx, order);
   if (order.isCounterSale || !isOrderMessage(type)) return;
   const receipt = type === 'done' ? buildReceipt(order, tx.now) : undefined;
-  await notifyCustomer(tx, order, describeOrder(type, order), receipt);
+  notifyCustomer(tx, order, describeOrder(type, order), receipt);
 }

@@ -58,7 +58,7 @@ export async function placeOrder(tx: Transaction, newOrder: NewOrder): Promise<O
   const order = await getOrder(tx, orderId);
   if (pointsUsed > 0) await changePoints(tx, { ...toPointSource(order), reason: 'redeem' }, -pointsUsed);
   await linkCustomerToBranch(tx, customerId, branchId);
-  await recordOrderEvent(tx, order, 'placed', byUserId);
+  recordOrderEvent(tx, order, 'placed', byUserId);
   if (order.payMethod === 'cash' && !counterSale) await notifyDeskOfOrder(tx, order);
   // Last, so that the locks on the contended stock rows are held briefly.
   await reserveStock(tx, branchId, lines);

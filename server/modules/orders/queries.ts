@@ -49,10 +49,7 @@ export function getOrder(db: Db, id: string): Promise<Order> {
 }
 
 /** Takes the customer's lock, which every writer of an order or its payments holds. Applies no scope. */
-export async function lockOrder(tx: Transaction, id: string): Promise<Order> {
-  const { customerId } = await tx.queryRow<{ customerId: string }>(
-    sql`select customer_id from orders where id = ${id}`,
-  );
-  const [, order] = await Promise.all([lockUser(tx, customerId), getOrder(tx, id)]);
-  return order;
+export function lockOrder(tx: Transaction, id: string): Promise<Order> {
+  lockUser(tx, sql`(select customer_id from orders where id = ${id})`);
+  return getOrder(tx, id);
 }

@@ -58,8 +58,8 @@ export async function refundOrderLines(
   if (restock) await returnStock(tx, toMoveSource(order, byUserId), lines);
 
   const isRefundedToCard = order.canRefundToCard && amountVnd > 0;
-  if (isRefundedToCard) await requestOrderRefund(tx, orderId, amountVnd);
+  if (isRefundedToCard) requestOrderRefund(tx, orderId, amountVnd);
   markRefundedIfSettled(tx, orderId);
-  await recordOrderEvent(tx, order, 'returned', byUserId);
+  recordOrderEvent(tx, order, 'returned', byUserId);
   return { amountVnd, isRefundedToCard };
 }

@@ -17,7 +17,7 @@ async function reverseOrder(tx: Transaction, order: Order, byUserId: string | nu
   if (order.pointsUsed > 0) {
     await restoreRedeemedPoints(tx, { ...toPointSource(order), reason: 'redeem' }, order.pointsUsed);
   }
-  if (order.canRefundToCard) await requestOrderRefund(tx, order.id, order.totalVnd);
+  if (order.canRefundToCard) requestOrderRefund(tx, order.id, order.totalVnd);
   if (order.status === 'shipped') await returnStock(tx, toMoveSource(order, byUserId), order.lines);
   else await releaseStock(tx, order.branchId, order.lines);
 }
@@ -48,7 +48,7 @@ export async function transitionOrder(
   if (isCustomerDeleted) await eraseDeliveryDetails(tx, current.customerId);
 
   const order = await getOrder(tx, current.id);
-  await recordOrderEvent(tx, order, status, userId);
+  recordOrderEvent(tx, order, status, userId);
   return order;
 }
 

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/contract/api-error';
 import type { ParsedInput } from '@/contract/routes';
-import { MAX_MANUAL_PAYSLIP_LINES, type Payslip, type PayslipLine } from '@/contract/routes/payroll';
+import {
+  type BranchMonth,
+  MAX_MANUAL_PAYSLIP_LINES,
+  type Payslip,
+  type PayslipLine,
+} from '@/contract/routes/payroll';
 import { PAYSLIP_LINE_KINDS, sumPayslipLines } from '@/contract/rules/payroll';
 import type { Transaction } from '@/server/db/database';
-import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
+import { insertRows, sql, toAssignments } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { selectPayingBranchId } from '../people/employment-terms';
-import { getVisiblePayslip, lockPayroll, lockPayslip } from './queries';
+import { lockPayroll, lockPayslip, SELECT_PAYSLIPS } from './queries';
 
-type NewDraft = Pick<Payslip, 'employeeId' | 'branchId' | 'month' | 'isCalculated' | 'lines'>;
+type NewDraft = Pick<Payslip, 'employeeId' | 'isCalculated' | 'lines'>;
 
 export function listManualLines(payslip: Payslip): PayslipLine[] {
   return payslip.lines.filter((line) => line.source === 'manual');
@@ -23,24 +28,31 @@ export function requireNonNegativeNet(lines: readonly PayslipLine[], employeeNam
   if (sumPayslipLines(lines).netVnd < 0) throw new ApiError('negative_net_pay', { employeeName });
 }
 
-/** Returns the draft's id. */
-export async function insertDraft(tx: Transaction, { lines, ...draft }: NewDraft): Promise<string> {
-  const row = { ...draft, ...sumPayslipLines(lines), lines: JSON.stringify(lines), createdAt: tx.now };
-  const inserted = await tx.findRow<{ id: string }>(sql`
-    insert into payslips ${toInsertValues(row)} on conflict (employee_id, month) do nothing returning id`);
-  if (!inserted) throw new ApiError('payslip_exists');
-  tx.markStale(['payslips'], { branchId: draft.branchId });
-  return inserted.id;
+/** Returns the id of each employee's draft. */
+export async function insertDrafts(
+  tx: Transaction,
+  { branchId, month }: BranchMonth,
+  drafts: readonly NewDraft[],
+): Promise<Pick<Payslip, 'id' | 'employeeId'>[]> {
+  if (drafts.length === 0) return [];
+  const rows = drafts.map((draft) => ({
+    ...draft,
+    ...sumPayslipLines(draft.lines),
+    branchId,
+    month,
+    createdAt: tx.now,
+  }));
+  const insertedDrafts = await tx.queryRows<Pick<Payslip, 'id' | 'employeeId'>>(sql`
+    ${insertRows(sql`payslips`, rows)} on conflict (employee_id, month) do nothing returning id, employee_id`);
+  if (insertedDrafts.length < drafts.length) throw new ApiError('payslip_exists');
+  tx.markStale(['payslips'], { branchId });
+  return insertedDrafts;
 }
 
 /** Replaces a draft's lines together with the totals that they add up to. */
-export async function saveDraftLines(
-  tx: Transaction,
-  draft: Payslip,
-  lines: PayslipLine[],
-): Promise<Payslip> {
+export function saveDraftLines(tx: Transaction, draft: Payslip, lines: PayslipLine[]): Payslip {
   const totals = sumPayslipLines(lines);
-  await tx.execute(sql`
+  tx.send(sql`
     update payslips set ${toAssignments({ ...totals, lines: JSON.stringify(lines) })} where id = ${draft.id}`);
   tx.markStale(['payslips'], { branchId: draft.branchId });
   return { ...draft, ...totals, lines };
@@ -71,9 +83,9 @@ export async function createManualPayslip(
   const lines = (input.lines ?? totalLines).map(createManualLine).filter((line) => line.amountVnd > 0);
   requireNonNegativeNet(lines, name);
 
-  await lockPayroll(tx, scope, branchId);
-  const id = await insertDraft(tx, { employeeId, branchId, month, isCalculated: false, lines });
-  return getVisiblePayslip(tx, scope, id);
+  lockPayroll(tx, scope, branchId);
+  await insertDrafts(tx, { branchId, month }, [{ employeeId, isCalculated: false, lines }]);
+  return tx.queryRow(sql`${SELECT_PAYSLIPS} where p.employee_id = ${employeeId} and p.month = ${month}`);
 }
 
 export async function addManualLine(
@@ -108,7 +120,7 @@ export async function deleteDraft(tx: Transaction, scope: Scope, id: string): Pr
   const draft = await lockDraft(tx, scope, id);
   // Finance entries and the audit log refer to a payslip that was published before.
   if (draft.correctionReason !== null) throw new ApiError('invalid_transition');
-  await tx.execute(sql`delete from payslips where id = ${id}`);
+  tx.send(sql`delete from payslips where id = ${id}`);
   tx.markStale(['payslips'], { branchId: draft.branchId });
   return draft;
 }

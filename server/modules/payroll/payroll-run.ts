@@ -1,31 +1,56 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { BranchMonth, Payroll, Payslip } from '@/contract/routes/payroll';
+import type { BranchMonth, Payroll, Payslip, PayslipLine } from '@/contract/routes/payroll';
 import { sumPayslipLines } from '@/contract/rules/payroll';
 import type { Db, Transaction } from '@/server/db/database';
 import type { Scope } from '@/server/http/scope';
 import { assignCommissions } from '../finance/commissions';
 import { calculatePayroll, type PayCalculation } from './calculation';
-import { insertDraft, listManualLines, saveDraftLines } from './drafts';
+import { insertDrafts, listManualLines, saveDraftLines } from './drafts';
 import { listBranchPayslips, lockPayroll } from './queries';
+
+function toPayslipLines({ lines }: PayCalculation): PayslipLine[] {
+  return lines.map((line) => ({ ...line, id: randomUUID(), label: null }));
+}
+
+async function draftMissingPayslips(
+  tx: Transaction,
+  period: BranchMonth,
+  calculations: PayCalculation[],
+): Promise<void> {
+  const newDrafts = calculations
+    .filter(({ payslipId }) => payslipId === null)
+    .map((calculation) => ({
+      employeeId: calculation.employeeId,
+      isCalculated: true,
+      lines: toPayslipLines(calculation),
+    }));
+  for (const draft of await insertDrafts(tx, period, newDrafts)) {
+    const entryIds = calculations.find(
+      ({ employeeId }) => employeeId === draft.employeeId,
+    )?.commissionEntryIds;
+    if (entryIds?.length) await assignCommissions(tx, draft.id, entryIds);
+  }
+}
+
+async function recalculateDraft(tx: Transaction, draft: Payslip, calculation: PayCalculation): Promise<void> {
+  saveDraftLines(tx, draft, [...toPayslipLines(calculation), ...listManualLines(draft)]);
+  await assignCommissions(tx, draft.id, calculation.commissionEntryIds);
+}
 
 /** Drafts the missing payslips and recalculates the calculated drafts, keeping their hand-made lines. */
 export async function runPayroll(tx: Transaction, scope: Scope, period: BranchMonth): Promise<Payslip[]> {
-  await lockPayroll(tx, scope, period.branchId);
-  const payslips = await listBranchPayslips(tx, scope, period);
+  lockPayroll(tx, scope, period.branchId);
+  const [payslips, calculations] = await Promise.all([
+    listBranchPayslips(tx, scope, period),
+    calculatePayroll(tx, period),
+  ]);
 
-  for (const calculation of await calculatePayroll(tx, period)) {
-    const { employeeId, commissionEntryIds } = calculation;
-    const lines = calculation.lines.map((line) => ({ ...line, id: randomUUID(), label: null }));
-    const draft = payslips.find((payslip) => payslip.id === calculation.payslipId);
-    if (!draft) {
-      const id = await insertDraft(tx, { ...period, employeeId, isCalculated: true, lines });
-      if (commissionEntryIds.length > 0) await assignCommissions(tx, id, commissionEntryIds);
-    } else if (draft.isCalculated) {
-      await saveDraftLines(tx, draft, [...lines, ...listManualLines(draft)]);
-      await assignCommissions(tx, draft.id, commissionEntryIds);
-    }
+  for (const calculation of calculations) {
+    const draft = payslips.find(({ id }) => id === calculation.payslipId);
+    if (draft?.isCalculated) await recalculateDraft(tx, draft, calculation);
   }
+  await draftMissingPayslips(tx, period, calculations);
   return listBranchPayslips(tx, scope, period);
 }
 

@@ -35,15 +35,15 @@ export function listBranchPayslips(
 }
 
 /** Serialises a branch's payroll writes across months, since commission moves from one month to the next. */
-export async function lockPayroll(tx: Transaction, scope: Scope, branchId: string): Promise<void> {
+export function lockPayroll(tx: Transaction, scope: Scope, branchId: string): void {
   scope.requireBranch(branchId);
-  await tx.acquireLock(`payroll:${branchId}`);
+  tx.acquireLock(`payroll:${branchId}`);
 }
 
 /** Locks the payroll of the payslip's branch and returns the payslip's current state. */
 export async function lockPayslip(tx: Transaction, scope: Scope, id: string): Promise<Payslip> {
   const { branchId } = await getVisiblePayslip(tx, scope, id);
-  await lockPayroll(tx, scope, branchId);
+  lockPayroll(tx, scope, branchId);
   return getVisiblePayslip(tx, scope, id);
 }
 

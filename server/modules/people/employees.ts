@@ -34,8 +34,8 @@ export function getEmployee(db: Db, scope: Scope, userId: string): Promise<Emplo
 }
 
 /** Locks the user and returns their current employee record. */
-export async function lockEmployee(tx: Transaction, scope: Scope, userId: string): Promise<Employee> {
-  await lockUser(tx, userId);
+export function lockEmployee(tx: Transaction, scope: Scope, userId: string): Promise<Employee> {
+  lockUser(tx, userId);
   return getEmployee(tx, scope, userId);
 }
 
@@ -61,14 +61,14 @@ export async function hireEmployee(
 
   const { id: userId } = await findOrCreateUser(tx, { phone, name });
   await grantRole(tx, { userId, role: 'employee', branchId }, scope.userId);
-  await archiveEndedEmployment(tx, userId);
+  archiveEndedEmployment(tx, userId);
   const writtenCount = await tx.execute(sql`
     insert into employees ${toInsertValues({ userId, ...employment })}
     on conflict (user_id) do update set ${toAssignments(employment)}, end_date = null
     where employees.end_date is not null`);
   if (writtenCount === 0) throw new ApiError('already_employed');
 
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'salary_changed',
     byUserId: scope.userId,
     branchId,
@@ -101,23 +101,21 @@ export async function updateEmployment(
   }
   const defaultEffectiveDate = getDefaultEffectiveDate({ ...previous, ...changes }, tx.now);
   await updatePastTerms(tx, scope, previous, changes, effectiveDate ?? defaultEffectiveDate);
-  await tx.execute(
-    sql`update employees set ${toAssignments({ ...changes, branchId })} where user_id = ${userId}`,
-  );
+  tx.send(sql`update employees set ${toAssignments({ ...changes, branchId })} where user_id = ${userId}`);
 
   const employee = await getEmployee(tx, scope, userId);
   for (const { field, action } of AUDITED_FIELDS) {
     const [before, after] = [previous[field], employee[field]];
     if (before === after) continue;
-    await recordAudit(tx, { action, byUserId, branchId, subjectUserId: userId, before, after });
+    recordAudit(tx, { action, byUserId, branchId, subjectUserId: userId, before, after });
   }
   markEmployeeStale(tx, userId, branchId);
   return employee;
 }
 
 /** Makes today the last day of the employment. */
-export async function recordEmploymentEnd(tx: Transaction, userId: string, branchId: string): Promise<void> {
-  await tx.execute(sql`
+export function recordEmploymentEnd(tx: Transaction, userId: string, branchId: string): void {
+  tx.send(sql`
     update employees set end_date = ${toLocalDate(tx.now)} where user_id = ${userId} and end_date is null`);
   markEmployeeStale(tx, userId, branchId);
 }

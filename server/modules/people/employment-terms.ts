@@ -8,8 +8,8 @@ import type { Scope } from '@/server/http/scope';
 type TermsChange = Partial<Pick<Employment, 'branchId' | 'baseSalaryVnd' | 'hireDate'>>;
 
 /** Keeps the terms of an ended employment, which a rehire is about to overwrite. */
-export async function archiveEndedEmployment(tx: Transaction, userId: string): Promise<void> {
-  await tx.execute(sql`
+export function archiveEndedEmployment(tx: Transaction, userId: string): void {
+  tx.send(sql`
     insert into past_employment_terms (employee_id, branch_id, base_salary_vnd, hire_date, end_date)
     select user_id, branch_id, base_salary_vnd, hire_date, end_date from employees
     where user_id = ${userId} and end_date >= hire_date
@@ -40,8 +40,8 @@ export async function updatePastTerms(
   const { hireDate = previous.hireDate } = change;
   const isInScope = scope.matchBranch(sql`branch_id`);
   if (hireDate !== previous.hireDate) {
-    await tx.execute(sql`update employees set hire_date = ${hireDate} where user_id = ${userId}`);
-    await tx.execute(sql`
+    tx.send(sql`update employees set hire_date = ${hireDate} where user_id = ${userId}`);
+    tx.send(sql`
       update past_employment_terms set hire_date = ${hireDate}
       where employee_id = ${userId} and hire_date = ${previous.hireDate} and ${isInScope}`);
   }
@@ -53,9 +53,9 @@ export async function updatePastTerms(
   if (changedTerms.branchId === undefined && changedTerms.baseSalaryVnd === undefined) return;
 
   if (await splitPeriod(tx, userId, effectiveDate)) {
-    await tx.execute(sql`update employees set correctable_until = null where user_id = ${userId}`);
+    tx.send(sql`update employees set correctable_until = null where user_id = ${userId}`);
   }
-  await tx.execute(sql`
+  tx.send(sql`
     update past_employment_terms set ${toAssignments(changedTerms)}
     where employee_id = ${userId} and hire_date = ${hireDate} and end_date >= ${effectiveDate} and ${isInScope}`);
 }

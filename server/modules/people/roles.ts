@@ -9,11 +9,11 @@ import { recordAudit } from '../audit/audit-log';
 import { lockActiveUser } from './users';
 
 export const SELECT_ROLE_ASSIGNMENTS = sql`
-  select r.id, r.user_id, r.role, r.branch_id, b.name as branch_name, e.job, u.name, u.phone
+  select r.id, r.user_id, r.role, r.branch_id, u.name, u.phone,
+    (select name from branches where id = r.branch_id) as branch_name,
+    (select job from employees where r.role = 'employee' and user_id = r.user_id and end_date is null) as job
   from role_assignments r
-  join users u on u.id = r.user_id
-  left join branches b on b.id = r.branch_id
-  left join employees e on r.role = 'employee' and e.user_id = r.user_id and e.end_date is null`;
+  join users u on u.id = r.user_id`;
 
 /** Everyone holds this role, so it is derived instead of stored. */
 export function getCustomerRole({ id, name, phone }: User): RoleAssignment {
@@ -63,18 +63,20 @@ export async function grantRole(
   { userId, role, branchId }: { userId: string; role: Exclude<Role, 'customer'>; branchId: string | null },
   byUserId: string | null,
 ): Promise<RoleAssignment> {
-  await lockActiveUser(tx, userId);
-  const insertedCount = await tx.execute(sql`
-    insert into role_assignments (user_id, role, branch_id) values (${userId}, ${role}, ${branchId})
-    on conflict do nothing`);
-  const assignment = await tx.findRow<RoleAssignment>(sql`
-    ${SELECT_ROLE_ASSIGNMENTS}
-    where r.user_id = ${userId} and r.role = ${role} and r.branch_id is not distinct from ${branchId}`);
+  const [, insertedCount, assignment] = await Promise.all([
+    lockActiveUser(tx, userId),
+    tx.execute(sql`
+      insert into role_assignments (user_id, role, branch_id) values (${userId}, ${role}, ${branchId})
+      on conflict do nothing`),
+    tx.findRow<RoleAssignment>(sql`
+      ${SELECT_ROLE_ASSIGNMENTS}
+      where r.user_id = ${userId} and r.role = ${role} and r.branch_id is not distinct from ${branchId}`),
+  ]);
   // The only other conflict is the index that allows one employee role per user.
   if (!assignment) throw new ApiError('employed_elsewhere');
 
   if (insertedCount > 0) {
-    await recordAudit(tx, { action: 'role_granted', byUserId, branchId, subjectUserId: userId, after: role });
+    recordAudit(tx, { action: 'role_granted', byUserId, branchId, subjectUserId: userId, after: role });
     markRolesStale(tx, userId);
   }
   return assignment;
@@ -87,13 +89,13 @@ export async function removeRole(
 ): Promise<void> {
   const { id, userId, role, branchId } = assignment;
   if (role === 'admin') {
-    await tx.acquireLock('admins');
+    tx.acquireLock('admins');
     const otherAdmin = await tx.findRow(
       sql`select 1 from role_assignments where role = 'admin' and id <> ${id}`,
     );
     if (!otherAdmin) throw new ApiError('last_admin');
   }
   await tx.queryRow(sql`delete from role_assignments where id = ${id} returning id`);
-  await recordAudit(tx, { action: 'role_removed', byUserId, branchId, subjectUserId: userId, before: role });
+  recordAudit(tx, { action: 'role_removed', byUserId, branchId, subjectUserId: userId, before: role });
   markRolesStale(tx, userId);
 }

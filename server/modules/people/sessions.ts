@@ -54,7 +54,7 @@ async function loadCallers(db: Db, tokenHashes: readonly string[]): Promise<(Cal
         left join employees e on r.role = 'employee' and e.user_id = r.user_id and e.end_date is null
         where r.user_id = s.user_id) as grants
     from sessions s
-    where s.token_hash = any((select ${tokenHashes}::text[])::text[]) and s.last_used_at > ${getIdleCutoff(db.now)}`);
+    where s.token_hash = any(${tokenHashes}) and s.last_used_at > ${getIdleCutoff(db.now)}`);
 
   const sessionIds = callers.filter((caller) => caller.isUseUnrecorded).map((caller) => caller.sessionId);
   if (sessionIds.length > 0) {

@@ -20,7 +20,7 @@ export function hashCode(recipient: string, code: string, secret: string): Buffe
 
 /** Returns a new code, which replaces the phone's earlier ones. */
 export async function issueCode(tx: Transaction, phone: string, secret: string): Promise<string> {
-  await tx.acquireLock(`sign-in-code:${phone}`);
+  tx.acquireLock(`sign-in-code:${phone}`);
   const requests = await tx.queryRows<{ createdAt: string }>(sql`
     select created_at from sign_in_codes where phone = ${phone} order by created_at desc`);
   const retryAfterSeconds = getCodeRetrySeconds(
@@ -30,7 +30,7 @@ export async function issueCode(tx: Transaction, phone: string, secret: string):
   if (retryAfterSeconds > 0) throw new ApiError('too_many_requests', { retryAfterSeconds });
 
   const code = generateCode();
-  await tx.execute(sql`
+  tx.send(sql`
     insert into sign_in_codes (phone, code_hash, created_at)
     values (${phone}, ${hashCode(phone, code, secret)}, ${tx.now})`);
   return code;
@@ -59,12 +59,10 @@ export async function consumeCode(
   if (!stored?.isUsable) return new ApiError('code_expired');
 
   if (!timingSafeEqual(stored.codeHash, hashCode(phone, code, secret))) {
-    await tx.execute(
-      sql`update sign_in_codes set failed_attempts = failed_attempts + 1 where id = ${stored.id}`,
-    );
+    tx.send(sql`update sign_in_codes set failed_attempts = failed_attempts + 1 where id = ${stored.id}`);
     return new ApiError('wrong_code', { attemptsLeft: CODE_MAX_ATTEMPTS - stored.failedAttempts - 1 });
   }
-  await tx.execute(sql`update sign_in_codes set used_at = ${tx.now} where id = ${stored.id}`);
+  tx.send(sql`update sign_in_codes set used_at = ${tx.now} where id = ${stored.id}`);
   return null;
 }
 

@@ -5,7 +5,7 @@ import { foldText } from '@/contract/rules/text';
 import { toLocalDate } from '@/contract/rules/time';
 import type { Language } from '@/contract/schemas';
 import type { Db, Transaction } from '@/server/db/database';
-import { sql, toAssignments } from '@/server/db/sql';
+import { type Sql, sql, toAssignments } from '@/server/db/sql';
 
 // Without 0, 1, I, L and O, which are misread at a counter.
 const MEMBER_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -34,9 +34,9 @@ export async function findUserIdsByPhone(db: Db, phones: string[]): Promise<Map<
   return new Map(users.map((user) => [user.phone, user.id]));
 }
 
-/** Serialises one person's bookings, points and leave. Take this lock before any other. */
-export async function lockUser(tx: Transaction, userId: string): Promise<void> {
-  await tx.queryRow(sql`select 1 from users where id = ${userId} for no key update`);
+/** Serialises one person's bookings, points and leave. Take this lock before any other. `userId` can be a subquery. */
+export function lockUser(tx: Transaction, userId: string | Sql): void {
+  tx.send(sql`select 1 from users where id = ${userId} for no key update`);
 }
 
 /** As `lockUser`, and refuses with `not_found` once the account is deleted. For starting anything new. */
@@ -56,8 +56,8 @@ interface NewUser {
 export type NamedUser = NewUser & { name: string };
 
 /** Skips a user whose phone is taken or whose random member code is in use, so the caller reads back and retries. */
-async function insertUsers(tx: Transaction, users: readonly NamedUser[]): Promise<void> {
-  await tx.execute(sql`
+function insertUsers(tx: Transaction, users: readonly NamedUser[]): void {
+  tx.send(sql`
     insert into users (phone, name, search_name, language, birthday, created_at_branch_id, member_code, created_at)
     select *, ${tx.now} from unnest(
       ${users.map((user) => user.phone)}::text[],
@@ -77,7 +77,7 @@ export async function findOrCreateUser(tx: Transaction, newUser: NewUser): Promi
   if (existingUser) return existingUser;
   if (!name) throw new ApiError('name_required');
 
-  await insertUsers(tx, [{ ...newUser, name }]);
+  insertUsers(tx, [{ ...newUser, name }]);
   return findOrCreateUser(tx, newUser);
 }
 
@@ -87,7 +87,7 @@ export async function findOrCreateUsers<Person extends NamedUser>(
   people: readonly Person[],
 ): Promise<(Person & { userId: string })[]> {
   if (people.length === 0) return [];
-  await insertUsers(tx, people);
+  insertUsers(tx, people);
   const userIds = await findUserIdsByPhone(
     tx,
     people.map((person) => person.phone),

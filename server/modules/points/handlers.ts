@@ -24,7 +24,7 @@ export const pointsHandlers: Handlers<typeof pointsRoutes> = {
     await linkCustomerToBranch(tx, customerId, branchId);
     const entryId = await changePoints(tx, { customerId, reason: 'adjust', branchId, note }, delta);
     const { balance } = await getPointsSummary(tx, customerId);
-    await recordAudit(tx, {
+    recordAudit(tx, {
       action: 'points_adjusted',
       byUserId: scope.userId,
       branchId,

@@ -104,7 +104,7 @@ async function allocateSpendablePoints(
   source: PointSource,
   points: number,
 ): Promise<Allocation[]> {
-  await lockUser(tx, source.customerId);
+  lockUser(tx, source.customerId);
   const lots = await tx.queryRows<{ id: string; remaining: number }>(sql`
     select lot.id, lot.remaining
     from point_lots lot join point_entries entry on entry.id = lot.id
@@ -145,7 +145,7 @@ export async function restoreRedeemedPoints(
   source: PointSource & { reason: 'redeem'; refId: string },
   points: number,
 ): Promise<void> {
-  await lockUser(tx, source.customerId);
+  lockUser(tx, source.customerId);
   const spentLots = await tx.queryRows<{ id: string; remaining: number }>(sql`
     select allocation.lot_id as id, sum(allocation.points) as remaining
     from point_entries entry join point_allocations allocation on allocation.entry_id = entry.id
@@ -162,7 +162,7 @@ export async function restoreRedeemedPoints(
 }
 
 export async function expirePoints(tx: Transaction, customerId: string): Promise<void> {
-  await lockUser(tx, customerId);
+  lockUser(tx, customerId);
   const allocations = await tx.queryRows<Allocation>(sql`
     select id as lot_id, remaining as points from point_lots
     where customer_id = ${customerId} and remaining > 0 and expires_at <= ${tx.now}`);

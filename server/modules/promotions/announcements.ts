@@ -33,7 +33,7 @@ async function announceNextBatch(tx: Transaction): Promise<boolean> {
       ${branchId ? sql`and user_id in (select customer_id from branch_customers where branch_id = ${branchId})` : empty}
     order by user_id limit ${BATCH_SIZE}`);
   const userIds = recipients.map(({ userId }) => userId);
-  await sendNotification(tx, { userIds, kind: 'promotion', refId: id, texts: describePromotion(promotion) });
+  sendNotification(tx, { userIds, kind: 'promotion', refId: id, texts: describePromotion(promotion) });
 
   const announcedAt = userIds.length < BATCH_SIZE ? tx.now : null;
   await tx.execute(sql`

@@ -52,7 +52,7 @@ async function recordPromotionChange(
   byUserId: string,
 ): Promise<Promotion> {
   const promotion = await getPromotion(tx, id);
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'promotion_changed',
     byUserId,
     branchId: promotion.branchId,

@@ -34,14 +34,14 @@ export function createReminderSweep<Row extends DueReminder>(definition: Reminde
   const sendDueReminders = createRowSweep(
     (now) => sql`select distinct due.user_id as id ${fromUnsent(now)}`,
     async (tx, userId) => {
-      await lockUser(tx, userId);
+      lockUser(tx, userId);
       const rows = await tx.queryRows<Row>(
         sql`select due.* ${fromUnsent(tx.now)} and due.user_id = ${userId}`,
       );
       for (const row of rows) {
         await tx.execute(sql`
           insert into sent_reminders (type, ref_id, target_at) values (${type}, ${row.refId}, ${row.targetAt})`);
-        await sendNotification(tx, { ...buildNotification(row), userIds: [userId] });
+        sendNotification(tx, { ...buildNotification(row), userIds: [userId] });
       }
     },
   );

@@ -55,7 +55,7 @@ export async function saveRota(
 ): Promise<void> {
   if (serviceIds) await assertServicesExist(tx, serviceIds);
   const shifts = workingDays && JSON.stringify(toShifts(workingDays));
-  await tx.execute(sql`
+  tx.send(sql`
     insert into rotas (employee_id, shifts, service_ids) values (${id}, ${shifts}, ${serviceIds})
     on conflict (employee_id) do update set shifts = excluded.shifts, service_ids = excluded.service_ids`);
 }

@@ -83,8 +83,8 @@ export const statementsHandlers: Handlers<typeof statementsRoutes> = {
       : { royaltyReceivedVnd: 0, royaltyReceivedAt: null };
     if (receipt.royaltyReceivedVnd === statement.royaltyReceivedVnd) return statement;
 
-    await tx.execute(sql`update statements set ${toAssignments(receipt)} where id = ${id}`);
-    await recordAudit(tx, {
+    tx.send(sql`update statements set ${toAssignments(receipt)} where id = ${id}`);
+    recordAudit(tx, {
       action: 'royalty_received',
       byUserId: scope.userId,
       branchId,

@@ -36,9 +36,7 @@ async function saveStatement(
   );
   for (const share of shares) {
     const amountVnd = applyPercent(figures.profitVnd, share.percent);
-    await tx.execute(
-      sql`insert into statement_shares ${toInsertValues({ ...share, statementId: id, amountVnd })}`,
-    );
+    tx.send(sql`insert into statement_shares ${toInsertValues({ ...share, statementId: id, amountVnd })}`);
   }
   return id;
 }
@@ -52,10 +50,10 @@ async function recordStatusChange(
 ): Promise<void> {
   const { id: refId, branchId, month, status } = statement;
   const action = status === 'closed' ? 'month_closed' : 'month_reopened';
-  await recordAudit(tx, { action, byUserId, branchId, refId, after: month, note });
+  recordAudit(tx, { action, byUserId, branchId, refId, after: month, note });
   const ownerIds = await listBranchUserIds(tx, branchId, ['partner', 'investor']);
   const userIds = ownerIds.filter((userId) => userId !== byUserId);
-  await sendNotification(tx, { userIds, kind: 'statement', refId, texts: describeStatement(statement) });
+  sendNotification(tx, { userIds, kind: 'statement', refId, texts: describeStatement(statement) });
   tx.markStale(['statements'], { branchId });
 }
 
@@ -83,7 +81,7 @@ export async function closeMonth(tx: Transaction, scope: Scope, period: BranchMo
       byUserId: scope.userId,
     });
   }
-  await setMonthClosed(tx, period, true);
+  setMonthClosed(tx, period, true);
 
   const statement = await getStatement(tx, scope, id);
   await recordStatusChange(tx, statement, scope.userId);
@@ -99,12 +97,10 @@ export async function reopenMonth(
   if (current.status === 'reopened') return current;
 
   // Reopened before the reversal, so that the reversal is dated in the statement's month.
-  await setMonthClosed(tx, current, false);
+  setMonthClosed(tx, current, false);
   await reverseSourceEntries(tx, id, scope.userId);
-  await tx.execute(
-    sql`update statements set status = 'reopened', reopen_reason = ${reason} where id = ${id}`,
-  );
-  await tx.execute(sql`delete from statement_shares where statement_id = ${id}`);
+  tx.send(sql`update statements set status = 'reopened', reopen_reason = ${reason} where id = ${id}`);
+  tx.send(sql`delete from statement_shares where statement_id = ${id}`);
 
   const statement = await getStatement(tx, scope, id);
   await recordStatusChange(tx, statement, scope.userId, reason);

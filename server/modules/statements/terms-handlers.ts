@@ -27,7 +27,7 @@ async function recordRateChange(
   previousPercent: number | undefined,
   byUserId: string,
 ): Promise<void> {
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'royalty_rate_changed',
     byUserId,
     branchId,
@@ -71,7 +71,7 @@ export const franchiseTermsHandlers: Handlers<typeof franchiseTermsRoutes> = {
   async setInvestorShare({ tx, scope, input }) {
     const { investorId, percent } = input;
     const { id: branchId } = await getBranch(tx, input.branchId);
-    await tx.acquireLock(`investor-shares:${branchId}`);
+    tx.acquireLock(`investor-shares:${branchId}`);
     const current = (await listInvestorShares(tx, branchId)).find((share) => share.investorId === investorId);
     if (!current) throw new ApiError('not_found');
 
@@ -80,13 +80,13 @@ export const franchiseTermsHandlers: Handlers<typeof franchiseTermsRoutes> = {
       from investor_shares where branch_id = ${branchId} and investor_id <> ${investorId}`);
     if (percent > availablePct) throw new ApiError('shares_exceed_total', { availablePct });
 
-    await tx.execute(sql`
+    tx.send(sql`
       insert into investor_shares (branch_id, investor_id, role_assignment_id, percent)
       select ${branchId}, user_id, id, ${percent} from role_assignments
       where user_id = ${investorId} and role = 'investor' and (branch_id = ${branchId} or branch_id is null)
       order by branch_id nulls last limit 1
       on conflict (branch_id, investor_id) do update set percent = excluded.percent`);
-    await recordAudit(tx, {
+    recordAudit(tx, {
       action: 'investor_share_changed',
       byUserId: scope.userId,
       branchId,

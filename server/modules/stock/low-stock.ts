@@ -10,7 +10,7 @@ export async function notifyLowStock(tx: Transaction, branchId: string, productI
   const { name, quantity, isLow } = await getStockLevel(tx, branchId, productId);
   if (!isLow) return;
   const branch = await getBranch(tx, branchId);
-  await sendNotification(tx, {
+  sendNotification(tx, {
     userIds: await listBranchUserIds(tx, branchId, ACCESS.manager),
     kind: 'stock',
     refId: productId,

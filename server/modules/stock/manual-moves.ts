@@ -3,7 +3,7 @@ import type { StockMove } from '@/contract/routes/stock';
 import type { StockLine } from '@/contract/rules/stock';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
-import { recordAudit } from '../audit/audit-log';
+import { recordAudits } from '../audit/audit-log';
 import { getBranch } from '../catalog/branches';
 import { postFinanceEntry } from '../finance/ledger';
 import { lockStockLevel, type MoveSource, type PostedMove, postStockMoves } from './ledger';
@@ -16,8 +16,10 @@ export async function postManualMoves(
   lines: readonly StockLine[],
 ): Promise<PostedMove[]> {
   const moves = await postStockMoves(tx, type, source, lines);
-  for (const move of moves.filter(({ delta }) => delta !== 0)) {
-    await recordAudit(tx, {
+  const shelfChanges = moves.filter(({ delta }) => delta !== 0);
+  recordAudits(
+    tx,
+    shelfChanges.map((move) => ({
       action: 'stock_changed',
       byUserId: source.byUserId,
       branchId: source.branchId,
@@ -26,8 +28,8 @@ export async function postManualMoves(
       before: move.quantityAfter - move.delta,
       after: move.quantityAfter,
       note: source.note || null,
-    });
-  }
+    })),
+  );
   return moves;
 }
 

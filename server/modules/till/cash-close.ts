@@ -81,7 +81,7 @@ export async function closeTillDay(
     insert into cash_closes ${toInsertValues({ ...input, note, expectedVnd, movementCount, byUserId, closedAt: tx.now })}
     returning ${CASH_CLOSE_COLUMNS}`);
 
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'cash_closed',
     byUserId,
     branchId,

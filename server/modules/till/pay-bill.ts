@@ -88,10 +88,10 @@ async function insertBill(
   return (await tx.queryRow<{ id: string }>(sql`insert into bills ${values} returning id`)).id;
 }
 
-async function announceBill(tx: Transaction, bill: Bill, byUserId: string): Promise<void> {
+function announceBill(tx: Transaction, bill: Bill, byUserId: string): void {
   const { id: refId, branchId, customerId } = bill;
   if (bill.discountVnd > 0) {
-    await recordAudit(tx, {
+    recordAudit(tx, {
       action: 'bill_discounted',
       byUserId,
       branchId,
@@ -103,7 +103,7 @@ async function announceBill(tx: Transaction, bill: Bill, byUserId: string): Prom
       note: bill.discountReason,
     });
   }
-  await sendNotification(tx, { userIds: [customerId], kind: 'bill', refId, texts: describeReceipt(bill) });
+  sendNotification(tx, { userIds: [customerId], kind: 'bill', refId, texts: describeReceipt(bill) });
   tx.markStale(['bills'], { userIds: [customerId], branchId });
 }
 
@@ -112,7 +112,8 @@ export async function payBill(tx: Transaction, payment: BillPayment): Promise<Bi
   const { branchId, customerId } = payment;
   // The customer's lock serialises two payments of one visit. A deleted account can still settle a past visit.
   const hasNewPurchase = payment.lines.length > 0 || payment.coursePlanIds.length > 0;
-  await (hasNewPurchase ? lockActiveUser(tx, customerId) : lockUser(tx, customerId));
+  if (hasNewPurchase) await lockActiveUser(tx, customerId);
+  else lockUser(tx, customerId);
 
   const pricedBill = await priceBill(tx, payment);
   const { totalVnd } = pricedBill;
@@ -130,6 +131,6 @@ export async function payBill(tx: Transaction, payment: BillPayment): Promise<Bi
   await linkCustomerToBranch(tx, customerId, branchId);
 
   const bill = await getBill(tx, billId);
-  await announceBill(tx, bill, payment.byUserId);
+  announceBill(tx, bill, payment.byUserId);
   return bill;
 }

@@ -62,7 +62,7 @@ async function recordRefund(
     returning ${REFUND_COLUMNS}`);
   if (method) postTillEntry(tx, { branchId, method, amountVnd: -amountVnd, refundId: refund.id });
 
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'refund_issued',
     byUserId,
     branchId,
@@ -72,7 +72,7 @@ async function recordRefund(
     after: amountVnd,
     note: reason,
   });
-  await sendNotification(tx, {
+  sendNotification(tx, {
     userIds: [customerId],
     kind: billId ? 'bill' : sourceType,
     refId: billId ?? sourceId,
@@ -114,7 +114,7 @@ export const refundHandlers: Handlers<typeof refundRoutes> = {
   async refundCourse({ tx, scope, input: { id, method, reason } }) {
     const byUserId = scope.userId;
     const source = await getRefundSource(tx, scope, 'course', id);
-    const { amountVnd } = await refundUnusedSessions(tx, await lockCourse(tx, id), byUserId);
+    const { amountVnd } = refundUnusedSessions(tx, await lockCourse(tx, id), byUserId);
     return recordRefund(tx, source, { amountVnd, method, reason, byUserId });
   },
 };

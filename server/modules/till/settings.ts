@@ -30,7 +30,7 @@ export async function setBankAccount(
   tx.send(sql`
     insert into bank_accounts ${toInsertValues({ branchId, ...account })}
     on conflict (branch_id) do update set ${toAssignments(account)}`);
-  await recordAudit(tx, {
+  recordAudit(tx, {
     action: 'bank_account_changed',
     byUserId,
     branchId,

@@ -2,7 +2,7 @@ import type { AvailabilityQuery } from '@/contract/routes/slots';
 import type { BranchAlternative, DayState } from '@/contract/routes/waitlist';
 import { getLastBookableDate } from '@/contract/rules/booking-window';
 import { checkVisitDate } from '@/contract/rules/courses';
-import { listDates, toLocalDate } from '@/contract/rules/time';
+import { addDays, listDates, toLocalDate } from '@/contract/rules/time';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import { loadCalendar } from '../booking/calendar';
@@ -33,17 +33,22 @@ export async function listNextStartTimes(
   query: DayQuery,
   constraints: SlotConstraints,
 ): Promise<string[]> {
-  const lastDate = getLastBookableDate(db.now);
-  const laterDates = listDates(toLocalDate(db.now), lastDate).filter((date) => date > query.date);
-  const [firstDate] = laterDates;
-  if (!firstDate) return [];
-
-  const findSlots = await loadSlotFinder(db, { ...query, firstDate, lastDate }, constraints);
   const slots: Date[] = [];
-  for (const date of laterDates) {
-    slots.push(...findSlots(date, MAX_START_TIMES - slots.length));
-    if (slots.length === MAX_START_TIMES) break;
+  async function addFreeSlots(dates: string[]): Promise<void> {
+    const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+    if (!firstDate || !lastDate || slots.length === MAX_START_TIMES) return;
+    const findSlots = await loadSlotFinder(db, { ...query, firstDate, lastDate }, constraints);
+    for (const date of dates) slots.push(...findSlots(date, MAX_START_TIMES - slots.length));
   }
+
+  const today = toLocalDate(db.now);
+  const laterDates = listDates(
+    query.date < today ? today : addDays(query.date, 1),
+    getLastBookableDate(db.now),
+  );
+  // The next day usually has enough, which spares reading the rest of the booking window.
+  await addFreeSlots(laterDates.slice(0, 1));
+  await addFreeSlots(laterDates.slice(1));
   return slots.map((slot) => slot.toISOString());
 }
 

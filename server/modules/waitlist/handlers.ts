@@ -24,11 +24,12 @@ export const waitlistHandlers: Handlers<typeof waitlistRoutes> = {
     const constraints = await loadSlotConstraints(db, scope, input);
     // An appointment cannot move to another branch, and a desk books only at its own.
     const canChangeBranch = !input.appointmentId && constraints.booker === 'customer';
-    return {
-      dayState: await getDayState(db, input, constraints),
-      nextStartTimes: await listNextStartTimes(db, input, constraints),
-      otherBranches: canChangeBranch ? await listOtherBranches(db, input, constraints) : [],
-    };
+    const [dayState, nextStartTimes, otherBranches] = await Promise.all([
+      getDayState(db, input, constraints),
+      listNextStartTimes(db, input, constraints),
+      canChangeBranch ? listOtherBranches(db, input, constraints) : [],
+    ]);
+    return { dayState, nextStartTimes, otherBranches };
   },
 
   async joinWaitlist({ tx, scope: { userId: customerId }, input }) {
@@ -39,7 +40,7 @@ export const waitlistHandlers: Handlers<typeof waitlistRoutes> = {
       throw new ApiError('day_not_full');
 
     // Joining the same day again replaces the entry, which may have named another therapist.
-    await tx.execute(sql`
+    tx.send(sql`
       delete from waitlist_entries w
       where w.customer_id = ${customerId}
         and ((w.date, w.branch_id, w.service_id) = (${date}, ${branchId}, ${serviceId}) or ${matchEnded(tx.now)})`);
@@ -48,7 +49,7 @@ export const waitlistHandlers: Handlers<typeof waitlistRoutes> = {
       sql`insert into waitlist_entries ${toInsertValues({ ...input, customerId, createdAt: tx.now })} returning id`,
     );
     // A cancellation that commits during this transaction does not see the new entry.
-    await queueWaitlistChecks(tx, branchId, date);
+    queueWaitlistChecks(tx, branchId, date);
     tx.markStale(['waitlist'], { userIds: [customerId] });
     return tx.queryRow(sql`${SELECT_WAITLIST} where w.id = ${id}`);
   },

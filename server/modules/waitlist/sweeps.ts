@@ -21,7 +21,7 @@ async function offerSlot(tx: Transaction, entry: WaitlistEntry, startAt: string)
   if (updatedCount === 0) return;
   const userIds = [entry.customerId];
   const texts = describeAppointment('slot_freed', { ...entry, startAt });
-  await sendNotification(tx, { userIds, kind: 'waitlist', refId: entry.id, texts });
+  sendNotification(tx, { userIds, kind: 'waitlist', refId: entry.id, texts });
   tx.markStale(['waitlist'], { userIds });
 }
 
