@@ -82,8 +82,8 @@ export function RootNavigator({ grants }: { grants: Grant[] }): ReactElement {
               </PushedScreenLayout>
             )}
           >
-            {screens.map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
+            {screens.map(({ name, getComponent }) => (
+              <Stack.Screen key={name} name={name} getComponent={getComponent} />
             ))}
           </Stack.Group>
         </Stack.Navigator>

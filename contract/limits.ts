@@ -11,6 +11,9 @@ export const LIMITS = {
   orderLines: 50,
   lineQuantity: 999,
   pageSize: 200,
+  /** Unread notifications are counted up to this. */
+  unreadCount: 100,
+  longPollMs: 25_000,
   /** A full order of the dearest product stays below Number.MAX_SAFE_INTEGER. */
   priceVnd: 1_000_000_000,
   amountVnd: 1_000_000_000_000,

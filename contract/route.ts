@@ -17,7 +17,10 @@ export interface Route {
 
 export type RouteTable = Record<string, Route>;
 
-export function hasJsonBody(route: Route): boolean {
+/** As much of a route as a client needs to call it. */
+export type Endpoint = Pick<Route, 'method' | 'path' | 'maxUploadBytes'>;
+
+export function hasJsonBody(route: Endpoint): boolean {
   return route.method !== 'GET' && route.method !== 'DELETE' && !route.maxUploadBytes;
 }
 
@@ -29,7 +32,7 @@ interface HttpRequest {
 }
 
 /** Splits a route's input into its path and its query or body, in the shape that axios takes. */
-export function toHttpRequest(route: Route, input: object = {}): HttpRequest {
+export function toHttpRequest(route: Endpoint, input: object = {}): HttpRequest {
   const fields: Record<string, unknown> = { ...input };
   const url = route.path.replace(/:(\w+)/g, (_, name: string) => {
     const value = encodeURIComponent(String(fields[name]));

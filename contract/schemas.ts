@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from './languages';
 import { LIMITS } from './limits';
 import { normalizePhone } from './rules/phone';
 
@@ -54,9 +55,8 @@ export const phoneSchema = z
 export const queryIntegerSchema = z.coerce.number<number>().int();
 export const queryBooleanSchema = z.union([z.boolean(), z.stringbool()]);
 
-export const LANGUAGES = ['vi', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
 export const languageSchema = z.enum(LANGUAGES);
+export type Language = z.output<typeof languageSchema>;
 
 export const emptySchema = z.object({});
 export const idInputSchema = z.object({ id: idSchema });

@@ -1,6 +1,6 @@
 import { focusManager, type QueryClient, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { type RefObject, useEffect, useRef, useSyncExternalStore } from 'react';
-import { LONG_POLL_TIMEOUT_MS } from '@/contract/routes/live';
+import { LIMITS } from '@/contract/limits';
 import { callApi } from '@/lib/api/client';
 import { invalidateTopics } from '@/lib/query/query-client';
 import { useBranchStore } from '@/stores/useBranchStore';
@@ -9,7 +9,7 @@ import { useIsOnline } from './useIsOnline';
 // Bounds how often a busy chain can make one screen refetch.
 const POLL_GAP_MS = 700;
 const RETRY_DELAY_MS = 3000;
-const REQUEST_TIMEOUT_MS = LONG_POLL_TIMEOUT_MS + 10_000;
+const REQUEST_TIMEOUT_MS = LIMITS.longPollMs + 10_000;
 
 function waitUnlessAborted(durationMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
@@ -48,7 +48,7 @@ async function pollChanges(
 /** Keeps every query in step with the server while the app is online and in front. */
 export function useLiveUpdates(): void {
   const queryClient = useQueryClient();
-  // The first request evaluates the route table, which the first screen of saved data need not wait for.
+  // The first poll marks every query stale, which must include the saved ones.
   const isRestoring = useIsRestoring();
   const isOnline = useIsOnline();
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

@@ -12,7 +12,8 @@ export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps
 /** An area's screens. `path` is the deep link; a screen exists only for users whom `access` admits. */
 export type ScreenTable<Params> = {
   [Name in keyof Params & keyof StackParams]: {
-    component: ComponentType<ScreenProps<Name>>;
+    /** A function, so that the screen's module is not evaluated until it opens. */
+    getComponent(): ComponentType<ScreenProps<Name>>;
     path: string;
     access: readonly Actor[];
   };

@@ -9,6 +9,6 @@ export interface AccountParams {
 }
 
 export const accountScreens: ScreenTable<AccountParams> = {
-  Account: { component: ProfileScreen, path: 'account', access: ACCESS.signedIn },
-  EditProfile: { component: EditProfileScreen, path: 'account/edit', access: ACCESS.signedIn },
+  Account: { getComponent: () => ProfileScreen, path: 'account', access: ACCESS.signedIn },
+  EditProfile: { getComponent: () => EditProfileScreen, path: 'account/edit', access: ACCESS.signedIn },
 };

@@ -9,6 +9,6 @@ export interface BookingParams {
 }
 
 export const bookingScreens: ScreenTable<BookingParams> = {
-  Appointments: { component: AppointmentsScreen, path: 'appointments', access: ACCESS.signedIn },
-  Appointment: { component: AppointmentScreen, path: 'appointments/:id', access: ACCESS.signedIn },
+  Appointments: { getComponent: () => AppointmentsScreen, path: 'appointments', access: ACCESS.signedIn },
+  Appointment: { getComponent: () => AppointmentScreen, path: 'appointments/:id', access: ACCESS.signedIn },
 };

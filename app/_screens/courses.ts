@@ -15,9 +15,13 @@ export interface CoursesParams {
 }
 
 export const coursesScreens: ScreenTable<CoursesParams> = {
-  Courses: { component: CoursesScreen, path: 'courses', access: ACCESS.signedIn },
-  Course: { component: CourseScreen, path: 'courses/:id', access: ACCESS.signedIn },
-  CoursePlans: { component: CoursePlansScreen, path: 'course-plans', access: ACCESS.admin },
-  CoursePlanForm: { component: CoursePlanFormScreen, path: 'course-plans/edit', access: ACCESS.admin },
-  BranchCourses: { component: BranchCoursesScreen, path: 'branch-courses', access: ACCESS.manager },
+  Courses: { getComponent: () => CoursesScreen, path: 'courses', access: ACCESS.signedIn },
+  Course: { getComponent: () => CourseScreen, path: 'courses/:id', access: ACCESS.signedIn },
+  CoursePlans: { getComponent: () => CoursePlansScreen, path: 'course-plans', access: ACCESS.admin },
+  CoursePlanForm: {
+    getComponent: () => CoursePlanFormScreen,
+    path: 'course-plans/edit',
+    access: ACCESS.admin,
+  },
+  BranchCourses: { getComponent: () => BranchCoursesScreen, path: 'branch-courses', access: ACCESS.manager },
 };

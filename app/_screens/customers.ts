@@ -7,5 +7,5 @@ export interface CustomersParams {
 }
 
 export const customersScreens: ScreenTable<CustomersParams> = {
-  Customer: { component: CustomerScreen, path: 'customers/:id', access: ACCESS.desk },
+  Customer: { getComponent: () => CustomerScreen, path: 'customers/:id', access: ACCESS.desk },
 };

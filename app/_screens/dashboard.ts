@@ -7,5 +7,5 @@ export interface DashboardParams {
 }
 
 export const dashboardScreens: ScreenTable<DashboardParams> = {
-  Bookings: { component: BookingsScreen, path: 'bookings', access: ACCESS.manager },
+  Bookings: { getComponent: () => BookingsScreen, path: 'bookings', access: ACCESS.manager },
 };

@@ -7,5 +7,5 @@ export interface DeskParams {
 }
 
 export const deskScreens: ScreenTable<DeskParams> = {
-  FrontDesk: { component: FrontDeskScreen, path: 'desk', access: ACCESS.desk },
+  FrontDesk: { getComponent: () => FrontDeskScreen, path: 'desk', access: ACCESS.desk },
 };

@@ -16,6 +16,14 @@ export interface FinanceParams {
 }
 
 export const financeScreens: ScreenTable<FinanceParams> = {
-  FinanceEntries: { component: FinanceEntriesScreen, path: 'finance-entries', access: ACCESS.manager },
-  NewFinanceEntry: { component: NewFinanceEntryScreen, path: 'finance-entries/new', access: ACCESS.manager },
+  FinanceEntries: {
+    getComponent: () => FinanceEntriesScreen,
+    path: 'finance-entries',
+    access: ACCESS.manager,
+  },
+  NewFinanceEntry: {
+    getComponent: () => NewFinanceEntryScreen,
+    path: 'finance-entries/new',
+    access: ACCESS.manager,
+  },
 };

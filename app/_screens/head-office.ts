@@ -28,14 +28,14 @@ export interface HeadOfficeParams {
 }
 
 export const headOfficeScreens: ScreenTable<HeadOfficeParams> = {
-  Catalog: { component: CatalogScreen, path: 'catalog', access: ACCESS.admin },
-  EditService: { component: EditServiceScreen, path: 'catalog/service', access: ACCESS.admin },
-  EditProduct: { component: EditProductScreen, path: 'catalog/product', access: ACCESS.admin },
-  Branches: { component: BranchesScreen, path: 'branches', access: ACCESS.admin },
-  EditBranch: { component: EditBranchScreen, path: 'branches/edit', access: ACCESS.admin },
-  Roles: { component: RolesScreen, path: 'roles', access: ACCESS.admin },
-  GrantRole: { component: GrantRoleScreen, path: 'roles/grant', access: ACCESS.admin },
-  Promotions: { component: PromotionsScreen, path: 'promotions', access: ACCESS.admin },
-  EditPromotion: { component: EditPromotionScreen, path: 'promotions/edit', access: ACCESS.admin },
-  AuditLog: { component: AuditLogScreen, path: 'audit-log', access: ACCESS.manager },
+  Catalog: { getComponent: () => CatalogScreen, path: 'catalog', access: ACCESS.admin },
+  EditService: { getComponent: () => EditServiceScreen, path: 'catalog/service', access: ACCESS.admin },
+  EditProduct: { getComponent: () => EditProductScreen, path: 'catalog/product', access: ACCESS.admin },
+  Branches: { getComponent: () => BranchesScreen, path: 'branches', access: ACCESS.admin },
+  EditBranch: { getComponent: () => EditBranchScreen, path: 'branches/edit', access: ACCESS.admin },
+  Roles: { getComponent: () => RolesScreen, path: 'roles', access: ACCESS.admin },
+  GrantRole: { getComponent: () => GrantRoleScreen, path: 'roles/grant', access: ACCESS.admin },
+  Promotions: { getComponent: () => PromotionsScreen, path: 'promotions', access: ACCESS.admin },
+  EditPromotion: { getComponent: () => EditPromotionScreen, path: 'promotions/edit', access: ACCESS.admin },
+  AuditLog: { getComponent: () => AuditLogScreen, path: 'audit-log', access: ACCESS.manager },
 };

@@ -11,11 +11,11 @@ export interface InboxParams {
 }
 
 export const inboxScreens: ScreenTable<InboxParams> = {
-  Inbox: { component: InboxScreen, path: 'inbox', access: ACCESS.signedIn },
+  Inbox: { getComponent: () => InboxScreen, path: 'inbox', access: ACCESS.signedIn },
   NotificationSettings: {
-    component: NotificationSettingsScreen,
+    getComponent: () => NotificationSettingsScreen,
     path: 'account/notifications',
     access: ACCESS.signedIn,
   },
-  EmailAddress: { component: EmailAddressScreen, path: 'account/email', access: ACCESS.signedIn },
+  EmailAddress: { getComponent: () => EmailAddressScreen, path: 'account/email', access: ACCESS.signedIn },
 };

@@ -84,5 +84,5 @@ const screenTable = {
 export const stackScreens = Object.entries(screenTable).map(([name, screen]) => ({
   ...screen,
   name,
-  component: screen.component as ComponentType,
+  getComponent: screen.getComponent as () => ComponentType,
 }));

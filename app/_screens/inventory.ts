@@ -9,6 +9,10 @@ export interface InventoryParams {
 }
 
 export const inventoryScreens: ScreenTable<InventoryParams> = {
-  StockItem: { component: StockItemScreen, path: 'stock/:branchId/:productId', access: ACCESS.manager },
-  Stocktake: { component: StocktakeScreen, path: 'stocktake/:branchId', access: ACCESS.manager },
+  StockItem: {
+    getComponent: () => StockItemScreen,
+    path: 'stock/:branchId/:productId',
+    access: ACCESS.manager,
+  },
+  Stocktake: { getComponent: () => StocktakeScreen, path: 'stocktake/:branchId', access: ACCESS.manager },
 };

@@ -11,7 +11,11 @@ export interface LeaveParams {
 }
 
 export const leaveScreens: ScreenTable<LeaveParams> = {
-  NewLeaveRequest: { component: NewLeaveRequestScreen, path: 'leave-requests/new', access: ACCESS.employee },
-  LeaveRequest: { component: LeaveRequestScreen, path: 'leave-requests/:id', access: ACCESS.staff },
-  Holidays: { component: HolidaysScreen, path: 'holidays', access: ACCESS.staff },
+  NewLeaveRequest: {
+    getComponent: () => NewLeaveRequestScreen,
+    path: 'leave-requests/new',
+    access: ACCESS.employee,
+  },
+  LeaveRequest: { getComponent: () => LeaveRequestScreen, path: 'leave-requests/:id', access: ACCESS.staff },
+  Holidays: { getComponent: () => HolidaysScreen, path: 'holidays', access: ACCESS.staff },
 };

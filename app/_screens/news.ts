@@ -14,9 +14,9 @@ export interface NewsParams {
 }
 
 export const newsScreens: ScreenTable<NewsParams> = {
-  NewsPost: { component: NewsPostScreen, path: 'news/:id', access: ACCESS.staff },
-  ManageNews: { component: ManageNewsScreen, path: 'manage/news', access: ACCESS.manager },
-  ComposeNews: { component: ComposeNewsScreen, path: 'manage/news/new', access: ACCESS.manager },
-  EditNews: { component: EditNewsScreen, path: 'news/:id/edit', access: ACCESS.manager },
-  NewsReaders: { component: NewsReadersScreen, path: 'news/:id/readers', access: ACCESS.manager },
+  NewsPost: { getComponent: () => NewsPostScreen, path: 'news/:id', access: ACCESS.staff },
+  ManageNews: { getComponent: () => ManageNewsScreen, path: 'manage/news', access: ACCESS.manager },
+  ComposeNews: { getComponent: () => ComposeNewsScreen, path: 'manage/news/new', access: ACCESS.manager },
+  EditNews: { getComponent: () => EditNewsScreen, path: 'news/:id/edit', access: ACCESS.manager },
+  NewsReaders: { getComponent: () => NewsReadersScreen, path: 'news/:id/readers', access: ACCESS.manager },
 };

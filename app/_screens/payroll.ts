@@ -11,11 +11,11 @@ export interface PayrollParams {
 }
 
 export const payrollScreens: ScreenTable<PayrollParams> = {
-  Payslip: { component: PayslipScreen, path: 'payslips/:id', access: ACCESS.staff },
+  Payslip: { getComponent: () => PayslipScreen, path: 'payslips/:id', access: ACCESS.staff },
   PayslipCommissions: {
-    component: PayslipCommissionsScreen,
+    getComponent: () => PayslipCommissionsScreen,
     path: 'payslips/:id/commissions',
     access: ACCESS.staff,
   },
-  Payroll: { component: PayrollScreen, path: 'payroll/:branchId/:month', access: ACCESS.manager },
+  Payroll: { getComponent: () => PayrollScreen, path: 'payroll/:branchId/:month', access: ACCESS.manager },
 };

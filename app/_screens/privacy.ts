@@ -9,6 +9,6 @@ export interface PrivacyParams {
 }
 
 export const privacyScreens: ScreenTable<PrivacyParams> = {
-  Privacy: { component: PrivacyScreen, path: 'account/privacy', access: ACCESS.signedIn },
-  DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete', access: ACCESS.signedIn },
+  Privacy: { getComponent: () => PrivacyScreen, path: 'account/privacy', access: ACCESS.signedIn },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, path: 'account/delete', access: ACCESS.signedIn },
 };

@@ -15,9 +15,13 @@ export interface RotaParams {
 }
 
 export const rotaScreens: ScreenTable<RotaParams> = {
-  Rota: { component: RotaScreen, path: 'rota', access: ACCESS.desk },
-  EditRota: { component: EditRotaScreen, path: 'rota/:id', access: ACCESS.desk },
-  Closures: { component: ClosuresScreen, path: 'closures', access: ACCESS.manager },
-  NewClosure: { component: NewClosureScreen, path: 'closures/new/:branchId', access: ACCESS.manager },
-  Handovers: { component: HandoversScreen, path: 'handovers', access: ACCESS.desk },
+  Rota: { getComponent: () => RotaScreen, path: 'rota', access: ACCESS.desk },
+  EditRota: { getComponent: () => EditRotaScreen, path: 'rota/:id', access: ACCESS.desk },
+  Closures: { getComponent: () => ClosuresScreen, path: 'closures', access: ACCESS.manager },
+  NewClosure: {
+    getComponent: () => NewClosureScreen,
+    path: 'closures/new/:branchId',
+    access: ACCESS.manager,
+  },
+  Handovers: { getComponent: () => HandoversScreen, path: 'handovers', access: ACCESS.desk },
 };

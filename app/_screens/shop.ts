@@ -19,11 +19,11 @@ export interface ShopParams {
 }
 
 export const shopScreens: ScreenTable<ShopParams> = {
-  Product: { component: ProductScreen, path: 'products/:id', access: ACCESS.signedIn },
-  Cart: { component: CartScreen, path: 'cart', access: ACCESS.signedIn },
-  Checkout: { component: CheckoutScreen, path: 'checkout', access: ACCESS.signedIn },
-  Orders: { component: OrdersScreen, path: 'orders', access: ACCESS.signedIn },
-  Order: { component: OrderScreen, path: 'orders/:id', access: ACCESS.signedIn },
-  Addresses: { component: AddressesScreen, path: 'account/addresses', access: ACCESS.signedIn },
-  OrderQueue: { component: OrderQueueScreen, path: 'order-queue', access: ACCESS.desk },
+  Product: { getComponent: () => ProductScreen, path: 'products/:id', access: ACCESS.signedIn },
+  Cart: { getComponent: () => CartScreen, path: 'cart', access: ACCESS.signedIn },
+  Checkout: { getComponent: () => CheckoutScreen, path: 'checkout', access: ACCESS.signedIn },
+  Orders: { getComponent: () => OrdersScreen, path: 'orders', access: ACCESS.signedIn },
+  Order: { getComponent: () => OrderScreen, path: 'orders/:id', access: ACCESS.signedIn },
+  Addresses: { getComponent: () => AddressesScreen, path: 'account/addresses', access: ACCESS.signedIn },
+  OrderQueue: { getComponent: () => OrderQueueScreen, path: 'order-queue', access: ACCESS.desk },
 };

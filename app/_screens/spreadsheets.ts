@@ -8,5 +8,5 @@ export interface SpreadsheetsParams {
 }
 
 export const spreadsheetsScreens: ScreenTable<SpreadsheetsParams> = {
-  Import: { component: ImportScreen, path: 'import', access: ACCESS.manager },
+  Import: { getComponent: () => ImportScreen, path: 'import', access: ACCESS.manager },
 };

@@ -12,8 +12,16 @@ export interface StaffParams {
 }
 
 export const staffScreens: ScreenTable<StaffParams> = {
-  NewEmployee: { component: NewEmployeeScreen, path: 'employees/new', access: ACCESS.manager },
-  Employee: { component: EmployeeScreen, path: 'employees/:id', access: ACCESS.manager },
-  EditEmployee: { component: EditEmployeeScreen, path: 'employees/:id/edit', access: ACCESS.manager },
-  RehireEmployee: { component: RehireEmployeeScreen, path: 'employees/:id/rehire', access: ACCESS.manager },
+  NewEmployee: { getComponent: () => NewEmployeeScreen, path: 'employees/new', access: ACCESS.manager },
+  Employee: { getComponent: () => EmployeeScreen, path: 'employees/:id', access: ACCESS.manager },
+  EditEmployee: {
+    getComponent: () => EditEmployeeScreen,
+    path: 'employees/:id/edit',
+    access: ACCESS.manager,
+  },
+  RehireEmployee: {
+    getComponent: () => RehireEmployeeScreen,
+    path: 'employees/:id/rehire',
+    access: ACCESS.manager,
+  },
 };

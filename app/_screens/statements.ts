@@ -15,13 +15,17 @@ export interface StatementsParams {
 }
 
 export const statementsScreens: ScreenTable<StatementsParams> = {
-  Statements: { component: StatementsScreen, path: 'statements', access: ACCESS.owner },
-  Statement: { component: StatementScreen, path: 'statements/:id', access: ACCESS.owner },
-  MonthClose: { component: MonthCloseScreen, path: 'month-close/:branchId/:month', access: ACCESS.manager },
+  Statements: { getComponent: () => StatementsScreen, path: 'statements', access: ACCESS.owner },
+  Statement: { getComponent: () => StatementScreen, path: 'statements/:id', access: ACCESS.owner },
+  MonthClose: {
+    getComponent: () => MonthCloseScreen,
+    path: 'month-close/:branchId/:month',
+    access: ACCESS.manager,
+  },
   InterBranchVisits: {
-    component: InterBranchVisitsScreen,
+    getComponent: () => InterBranchVisitsScreen,
     path: 'inter-branch-visits/:branchId/:month',
     access: ACCESS.manager,
   },
-  FranchiseTerms: { component: FranchiseTermsScreen, path: 'franchise-terms', access: ACCESS.admin },
+  FranchiseTerms: { getComponent: () => FranchiseTermsScreen, path: 'franchise-terms', access: ACCESS.admin },
 };

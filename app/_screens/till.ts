@@ -18,10 +18,18 @@ export interface TillParams {
 }
 
 export const tillScreens: ScreenTable<TillParams> = {
-  Till: { component: TillScreen, path: 'desk/:branchId/till/:customerId', access: ACCESS.desk },
-  Receipts: { component: ReceiptsScreen, path: 'receipts', access: ACCESS.signedIn },
-  Bill: { component: BillScreen, path: 'receipts/:id', access: ACCESS.signedIn },
-  BranchReceipts: { component: BranchReceiptsScreen, path: 'desk/:branchId/receipts', access: ACCESS.desk },
-  UnpaidVisits: { component: UnpaidVisitsScreen, path: 'desk/:branchId/unpaid', access: ACCESS.desk },
-  CashClose: { component: CashCloseScreen, path: 'desk/:branchId/cash-close', access: ACCESS.desk },
+  Till: { getComponent: () => TillScreen, path: 'desk/:branchId/till/:customerId', access: ACCESS.desk },
+  Receipts: { getComponent: () => ReceiptsScreen, path: 'receipts', access: ACCESS.signedIn },
+  Bill: { getComponent: () => BillScreen, path: 'receipts/:id', access: ACCESS.signedIn },
+  BranchReceipts: {
+    getComponent: () => BranchReceiptsScreen,
+    path: 'desk/:branchId/receipts',
+    access: ACCESS.desk,
+  },
+  UnpaidVisits: {
+    getComponent: () => UnpaidVisitsScreen,
+    path: 'desk/:branchId/unpaid',
+    access: ACCESS.desk,
+  },
+  CashClose: { getComponent: () => CashCloseScreen, path: 'desk/:branchId/cash-close', access: ACCESS.desk },
 };

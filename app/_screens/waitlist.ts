@@ -7,5 +7,5 @@ export interface WaitlistParams {
 }
 
 export const waitlistScreens: ScreenTable<WaitlistParams> = {
-  WaitlistOffer: { component: WaitlistOfferScreen, path: 'waitlist/:id', access: ACCESS.signedIn },
+  WaitlistOffer: { getComponent: () => WaitlistOfferScreen, path: 'waitlist/:id', access: ACCESS.signedIn },
 };

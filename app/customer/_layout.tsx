@@ -13,11 +13,11 @@ import { PointsScreen } from './points';
 import { ShopScreen } from './shop';
 
 export const CUSTOMER_TABS: TabDefinition[] = [
-  { name: 'Home', icon: House, component: HomeScreen },
-  { name: 'Book', icon: CalendarPlus, component: BookScreen },
-  { name: 'Shop', icon: ShoppingBag, component: ShopScreen },
-  { name: 'Points', icon: Gem, component: PointsScreen },
-  { name: 'Profile', icon: User, component: ProfileScreen },
+  { name: 'Home', icon: House, getComponent: () => HomeScreen },
+  { name: 'Book', icon: CalendarPlus, getComponent: () => BookScreen },
+  { name: 'Shop', icon: ShoppingBag, getComponent: () => ShopScreen },
+  { name: 'Points', icon: Gem, getComponent: () => PointsScreen },
+  { name: 'Profile', icon: User, getComponent: () => ProfileScreen },
 ];
 
 export function CustomerTabs(): ReactElement {

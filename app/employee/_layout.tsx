@@ -13,11 +13,11 @@ import { PayScreen } from './pay';
 import { ScheduleScreen } from './schedule';
 
 export const EMPLOYEE_TABS: TabDefinition[] = [
-  { name: 'News', icon: Newspaper, component: NewsScreen },
-  { name: 'Schedule', icon: CalendarDays, component: ScheduleScreen },
-  { name: 'Leave', icon: TreePalm, component: LeaveScreen },
-  { name: 'Pay', icon: Wallet, component: PayScreen },
-  { name: 'Profile', icon: User, component: ProfileScreen },
+  { name: 'News', icon: Newspaper, getComponent: () => NewsScreen },
+  { name: 'Schedule', icon: CalendarDays, getComponent: () => ScheduleScreen },
+  { name: 'Leave', icon: TreePalm, getComponent: () => LeaveScreen },
+  { name: 'Pay', icon: Wallet, getComponent: () => PayScreen },
+  { name: 'Profile', icon: User, getComponent: () => ProfileScreen },
 ];
 
 export function EmployeeTabs(): ReactElement {

@@ -12,11 +12,11 @@ import { InventoryScreen } from './inventory';
 import { StaffScreen } from './staff';
 
 export const MANAGE_TABS: TabDefinition[] = [
-  { name: 'Dashboard', icon: LayoutDashboard, component: DashboardScreen },
-  { name: 'Customers', icon: Users, component: CustomersScreen },
-  { name: 'Staff', icon: IdCard, component: StaffScreen },
-  { name: 'Inventory', icon: Package, component: InventoryScreen },
-  { name: 'Finance', icon: ChartColumn, component: FinanceScreen },
+  { name: 'Dashboard', icon: LayoutDashboard, getComponent: () => DashboardScreen },
+  { name: 'Customers', icon: Users, getComponent: () => CustomersScreen },
+  { name: 'Staff', icon: IdCard, getComponent: () => StaffScreen },
+  { name: 'Inventory', icon: Package, getComponent: () => InventoryScreen },
+  { name: 'Finance', icon: ChartColumn, getComponent: () => FinanceScreen },
 ];
 
 export function ManageTabs(): ReactElement {

@@ -5,7 +5,8 @@ import { RowGroup } from '@/components/ui/card';
 import { QueryView } from '@/components/ui/query-view';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { type Service, SERVICE_CATEGORIES } from '@/contract/routes/catalog';
+import type { Service } from '@/contract/routes/catalog';
+import { SERVICE_CATEGORIES } from '@/contract/service-categories';
 import { useServices } from '@/hooks/queries/catalog';
 import { ServiceRow } from './ServiceRow';
 

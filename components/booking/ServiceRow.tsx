@@ -11,8 +11,9 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RemoteImage } from '@/components/ui/remote-image';
 import { Text } from '@/components/ui/text';
-import type { Service, ServiceCategory } from '@/contract/routes/catalog';
+import type { Service } from '@/contract/routes/catalog';
 import { applyDiscount, formatVnd, groupDigits } from '@/contract/rules/money';
+import type { ServiceCategory } from '@/contract/service-categories';
 
 export const SERVICE_ICONS: Record<ServiceCategory, LucideIcon> = {
   acne: ScanFace,

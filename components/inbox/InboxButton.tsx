@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/button';
 import { CountBadge } from '@/components/ui/count-badge';
-import { MAX_UNREAD_COUNT } from '@/contract/routes/notifications';
+import { LIMITS } from '@/contract/limits';
 import { useUnreadCount } from '@/hooks/queries/notifications';
 
 export function InboxButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unreadCount = useUnreadCount({}).data?.unreadCount ?? 0;
-  const badgeText = unreadCount < MAX_UNREAD_COUNT ? String(unreadCount) : `${MAX_UNREAD_COUNT - 1}+`;
+  const badgeText = unreadCount < LIMITS.unreadCount ? String(unreadCount) : `${LIMITS.unreadCount - 1}+`;
   return (
     <IconButton
       icon={Bell}

@@ -16,7 +16,7 @@ const Tabs = createBottomTabNavigator();
 export interface TabDefinition {
   name: keyof (CustomerTabParams & EmployeeTabParams & ManageTabParams);
   icon: LucideIcon;
-  component: ComponentType;
+  getComponent(): ComponentType;
 }
 
 export function RoleTabs({ tabs }: { tabs: readonly TabDefinition[] }): ReactElement {
@@ -29,11 +29,11 @@ export function RoleTabs({ tabs }: { tabs: readonly TabDefinition[] }): ReactEle
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, lazy: isLazy, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
-      {tabs.map(({ name, icon: TabIcon, component }) => (
+      {tabs.map(({ name, icon: TabIcon, getComponent }) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             title: t(`common.tabs.${name}`),
             tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,

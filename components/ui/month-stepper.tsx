@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shiftMonth } from '@/contract/rules/time';
-import { formatMonthName } from '@/lib/format';
+import { formatMonthOfYear } from '@/lib/format-period';
 import { Button, IconButton } from './button';
 import { Text } from './text';
 
@@ -24,7 +24,7 @@ export function MonthStepper({
   onTitlePress,
 }: MonthStepperProps): ReactElement {
   const { t } = useTranslation();
-  const title = t('common.monthOfYear', { month: formatMonthName(month), year: month.slice(0, 4) });
+  const title = formatMonthOfYear(month);
   return (
     <View className="flex-row items-center justify-between gap-2">
       <IconButton

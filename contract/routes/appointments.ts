@@ -14,7 +14,7 @@ import {
   pageInputSchema,
   queryBooleanSchema,
 } from '../schemas';
-import { SERVICE_CATEGORIES } from './catalog';
+import { SERVICE_CATEGORIES } from '../service-categories';
 
 const statusSchema = z.enum(APPOINTMENT_STATUSES);
 

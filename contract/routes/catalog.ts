@@ -16,9 +16,7 @@ import {
   searchSchema,
   timeSchema,
 } from '../schemas';
-
-export const SERVICE_CATEGORIES = ['acne', 'whitening', 'hair_removal', 'facial', 'body', 'other'] as const;
-export type ServiceCategory = (typeof SERVICE_CATEGORIES)[number];
+import { SERVICE_CATEGORIES } from '../service-categories';
 
 export const branchFieldsSchema = z.object({
   name: nameSchema,

@@ -13,7 +13,7 @@ import {
   pageInputSchema,
   reasonSchema,
 } from '../schemas';
-import { SERVICE_CATEGORIES } from './catalog';
+import { SERVICE_CATEGORIES } from '../service-categories';
 import { coursePlanRoutes } from './course-plans';
 import { reportScopeSchema } from './finance';
 import { treatmentNoteRoutes } from './treatment-notes';

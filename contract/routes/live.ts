@@ -4,8 +4,6 @@ import type { RouteTable } from '../route';
 import { idSchema } from '../schemas';
 import { TOPICS } from '../topics';
 
-export const LONG_POLL_TIMEOUT_MS = 25_000;
-
 export const liveRoutes = {
   waitForChanges: {
     method: 'GET',

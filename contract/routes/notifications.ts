@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ACCESS } from '../access';
+import { LIMITS } from '../limits';
 import type { ErrorTable } from '../problem';
 import type { RouteTable } from '../route';
 import {
@@ -32,7 +33,6 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export const MAX_UNREAD_COUNT = 100;
 const MAX_EMAIL_LENGTH = 254;
 
 const kindSchema = z.enum(NOTIFICATION_KINDS);
@@ -91,7 +91,7 @@ export const inboxRoutes = {
   getUnreadCount: {
     method: 'GET',
     path: '/notifications/unread-count',
-    summary: `Count the caller's unread notifications, up to ${MAX_UNREAD_COUNT}`,
+    summary: `Count the caller's unread notifications, up to ${LIMITS.unreadCount}`,
     access: ACCESS.signedIn,
     input: emptySchema,
     output: z.object({ unreadCount: z.int() }),

@@ -14,7 +14,7 @@ import {
   pageInputSchema,
   reasonSchema,
 } from '../schemas';
-import { SERVICE_CATEGORIES } from './catalog';
+import { SERVICE_CATEGORIES } from '../service-categories';
 
 export const MAX_MANUAL_PAYSLIP_LINES = 50;
 

@@ -60,6 +60,10 @@ export function toEpochMinute(instant: Instant): number {
   return Math.floor(toEpochMs(instant) / MINUTE_MS);
 }
 
+export function toMinuteRange({ startAt, endAt }: { startAt: Instant; endAt: Instant }): MinuteRange {
+  return [toEpochMinute(startAt), toEpochMinute(endAt)];
+}
+
 function isOverlapping(first: MinuteRange, second: MinuteRange): boolean {
   return first[0] < second[1] && second[0] < first[1];
 }

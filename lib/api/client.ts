@@ -1,9 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosError, type AxiosRequestConfig, isAxiosError } from 'axios';
 import { ApiError, type Problem } from '@/contract/api-error';
-import { toHttpRequest } from '@/contract/route';
-import { type RouteInput, type RouteName, type RouteOutput, routes } from '@/contract/routes';
+import { type Endpoint, toHttpRequest } from '@/contract/route';
+import type { RouteInput, RouteName, RouteOutput } from '@/contract/routes';
 import { useSessionStore } from '@/stores/useSessionStore';
+import endpoints from './endpoints.json';
 import { ConnectionError, hasErrorCode } from './errors';
 
 const TIMEOUT_MS = 15_000;
@@ -40,7 +41,7 @@ export async function callApi<Name extends RouteName>(
   const token = getToken();
   try {
     const response = await http.request<RouteOutput<Name>>({
-      ...toHttpRequest(routes[name], input),
+      ...toHttpRequest(endpoints[name] as Endpoint, input),
       ...options,
     });
     // A reply that outlives its session must not reach the next person's screens.

@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatVnd, groupDigits } from '@/contract/rules/money';
 import { formatDate } from '@/contract/rules/time';
-import { type Language, languageSchema } from '@/contract/schemas';
+import type { Language } from '@/contract/schemas';
 import { formatDecimal, formatDuration } from '@/lib/format';
 import { en } from './locales/en';
 import { vi } from './locales/vi';
@@ -14,16 +14,18 @@ declare module 'i18next' {
   }
 }
 
-const supportedLanguageSchema = languageSchema.catch('vi');
+function toSupportedLanguage(languageCode: string | null | undefined): Language {
+  return languageCode === 'en' ? 'en' : 'vi';
+}
 
 export function getLanguage(): Language {
-  return supportedLanguageSchema.parse(i18next.language);
+  return toSupportedLanguage(i18next.language);
 }
 
 /** Starts in the device's language. Texts format a value as `{{amountVnd, vnd}}`, or with grouped, decimal or date. */
 export function initializeI18n(): void {
   void i18next.use(initReactI18next).init({
-    lng: supportedLanguageSchema.parse(getLocales()[0]?.languageCode),
+    lng: toSupportedLanguage(getLocales()[0]?.languageCode),
     fallbackLng: false,
     resources: { vi: { translation: vi }, en: { translation: en } },
     // React renders strings as text, so escaping would only show as entities.

@@ -26,7 +26,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
     queryCache: new QueryCache({ onError: reportDefect }),
     mutationCache: new MutationCache({ onError: reportDefect }),
     defaultOptions: {
-      queries: { staleTime: MINUTE_MS, gcTime: 30 * MINUTE_MS, retry: false },
+      queries: { gcTime: 30 * MINUTE_MS, retry: false },
       // By default an offline write is queued and sent on reconnect, which must never happen.
       mutations: { networkMode: 'always', retry: false },
     },

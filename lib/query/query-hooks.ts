@@ -8,9 +8,10 @@ import {
 } from '@tanstack/react-query';
 import { LIMITS } from '@/contract/limits';
 import type { RouteInput, RouteName, RouteOutput } from '@/contract/routes';
+import { MINUTE_MS } from '@/contract/rules/time';
 import type { Page, PageInput } from '@/contract/schemas';
 import type { Topic } from '@/contract/topics';
-import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useFetchOnFocus } from '@/hooks/useFetchOnFocus';
 import { callApi } from '@/lib/api/client';
 
 type ListRouteName = {
@@ -34,7 +35,8 @@ type QueryHook<Input, Result> = (input: Input | null) => Result;
 interface CommonOptions {
   queryKey: unknown[];
   meta: { topics: readonly Topic[]; isSavedOffline: boolean };
-  subscribed: boolean;
+  staleTime: number;
+  enabled(): boolean;
 }
 
 function useCommonOptions<Input>(
@@ -42,17 +44,17 @@ function useCommonOptions<Input>(
   input: Input | null,
   definition: QueryDefinition<Input>,
 ): CommonOptions {
-  const { topics, isSavedOffline: savingRule = false, keepsPreviousData, staleTime } = definition;
+  const { topics, isSavedOffline: savingRule = false, keepsPreviousData, staleTime = MINUTE_MS } = definition;
+  const queryKey = [key, input];
   const isSavedOffline =
     input !== null && (typeof savingRule === 'function' ? savingRule(input) : savingRule);
   return {
-    queryKey: [key, input],
+    queryKey,
     meta: { topics, isSavedOffline },
-    // A covered screen makes no requests; it catches up when it is shown again.
-    subscribed: useIsScreenFocused(),
+    staleTime,
+    enabled: useFetchOnFocus(queryKey, staleTime),
     ...(isSavedOffline && { gcTime: Infinity }),
     ...(keepsPreviousData && { placeholderData: keepPreviousData }),
-    ...(staleTime !== undefined && { staleTime }),
   };
 }
 

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
+import { postJson } from './post-json';
 
-const TIMEOUT_MS = 8_000;
 const createdPaymentSchema = z.object({ checkoutUrl: z.url({ protocol: /^https?$/ }) });
 
 export interface PaymentRequest {
@@ -23,27 +23,17 @@ export function signBody(body: Buffer | string, secret: string): string {
 }
 
 export function createPaymentGateway(gateway: { url: string; secret: string }): PaymentProvider {
-  async function postSigned(path: string, payload: object): Promise<Response> {
+  function postSigned(path: string, payload: object): Promise<string> {
     const body = JSON.stringify(payload);
-    const response = await fetch(gateway.url + path, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json', 'X-Signature': signBody(body, gateway.secret) },
-      body,
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    if (response.ok) return response;
-    await response.body?.cancel();
-    throw new Error(`payment gateway answered ${path} with status ${response.status}`);
+    return postJson(gateway.url + path, body, { 'X-Signature': signBody(body, gateway.secret) });
   }
 
   return {
     async createPayment(request) {
-      const response = await postSigned('/payments', request);
-      return createdPaymentSchema.parse(await response.json());
+      return createdPaymentSchema.parse(JSON.parse(await postSigned('/payments', request)));
     },
     async refundPayment(refund) {
-      const response = await postSigned('/refunds', refund);
-      await response.body?.cancel();
+      await postSigned('/refunds', refund);
     },
     isSignatureValid(rawBody, signature) {
       const expected = Buffer.from(signBody(rawBody, gateway.secret));

@@ -1,4 +1,4 @@
-const TIMEOUT_MS = 8_000;
+import { postJson } from './post-json';
 
 export interface SmsMessage {
   /** E.164. */
@@ -17,17 +17,7 @@ export function createSmsGateway(gateway: { url: string; token?: string; bodyTem
       const body = gateway.bodyTemplate.replace(/\{\{(to|text)\}\}/g, (_, field: keyof SmsMessage) =>
         JSON.stringify(message[field]).slice(1, -1),
       );
-      const response = await fetch(gateway.url, {
-        method: 'POST',
-        headers: {
-          'Content-Type': 'application/json',
-          ...(gateway.token && { Authorization: `Bearer ${gateway.token}` }),
-        },
-        body,
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      });
-      await response.body?.cancel();
-      if (!response.ok) throw new Error(`SMS gateway answered with status ${response.status}`);
+      await postJson(gateway.url, body, gateway.token ? { Authorization: `Bearer ${gateway.token}` } : {});
     },
   };
 }

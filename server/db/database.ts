@@ -27,21 +27,25 @@ function hasSqlState(error: unknown, sqlState: string): boolean {
 export class Transaction extends Db {
   readonly changes: Change[] = [];
   private readonly finalStatements: { lockKey: string; statement: Sql }[] = [];
-  private readonly sentStatements: Promise<unknown>[] = [];
-  private sendError: unknown;
+  /** One per sent statement; null when it succeeded. */
+  private readonly sendErrors: Promise<unknown>[] = [];
 
   /**
    * Sends a statement whose result is not needed, without waiting for it. The connection runs statements
    * in order, so later ones see its effect, and its failure fails the transaction.
    */
   send(statement: Sql): void {
-    this.sentStatements.push(this.execute(statement).catch((error: unknown) => (this.sendError ??= error)));
+    this.sendErrors.push(
+      this.execute(statement).then(
+        () => null,
+        (error: unknown) => error,
+      ),
+    );
   }
 
-  /** Waits for the sent statements and returns the first failure among them. */
+  /** Waits for the statements sent so far and returns the first failure among them. */
   async findSendError(): Promise<unknown> {
-    await Promise.all(this.sentStatements);
-    return this.sendError;
+    return (await Promise.all(this.sendErrors)).find(Boolean);
   }
 
   /** Refreshes the audience's open screens once the transaction commits. */
@@ -108,9 +112,11 @@ export class Database {
       return result;
     } catch (error) {
       tx.close();
-      await client.query('rollback').catch(() => (isConnectionBroken = true));
+      const [sendError] = await Promise.all([
+        tx.findSendError(),
+        client.query('rollback').catch(() => (isConnectionBroken = true)),
+      ]);
       // A sent statement that failed by itself is the cause, and `error` only what followed it.
-      const sendError = await tx.findSendError();
       throw sendError && !hasSqlState(sendError, IN_FAILED_TRANSACTION) ? sendError : error;
     } finally {
       tx.close();

@@ -36,7 +36,7 @@ function canOwnTherapistServe(calendar: StaffCalendar, { therapistId, serviceId,
 
 /**
  * The open bookings, in start order, that their therapist can no longer serve after `change`, and the flagged ones.
- * A colleague's flagged booking counts too: the therapist may be able to take it once time is given back.
+ * A colleague's flagged booking for any therapist counts too: the therapist may have gained the time to take it.
  */
 export async function listAffectedBookings(db: Db, change: WorkingTimeChange): Promise<Booking[]> {
   const { branchId, therapistId, period } = change;
@@ -51,7 +51,7 @@ export async function listAffectedBookings(db: Db, change: WorkingTimeChange): P
         from appointments a
         where branch_id = ${branchId} and status in ('pending', 'confirmed') and end_at > ${db.now}
           and ${matchStartDates(firstDate, lastDate)}
-          and (${matchOptional(sql`therapist_id`, therapistId)} or needs_handover)) booking`),
+          and (${matchOptional(sql`therapist_id`, therapistId)} or (needs_handover and any_therapist))) booking`),
   ]);
   return bookings
     .filter((booking) => booking.needsHandover || !canOwnTherapistServe(calendar, booking))

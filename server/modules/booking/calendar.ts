@@ -1,3 +1,4 @@
+import { ApiError } from '@/contract/api-error';
 import type { Appointment } from '@/contract/routes/appointments';
 import { type BranchCalendar, type TherapistCalendar, toEpochMinute } from '@/contract/rules/slots';
 import { addDays, toInstant } from '@/contract/rules/time';
@@ -23,6 +24,9 @@ export interface CalendarQuery extends CalendarRange {
 
 /** The calendar of the therapists who perform one service. */
 export interface ServiceCalendar extends BranchCalendar {
+  branchId: string;
+  branchName: string;
+  branchAddress: string;
   durationMin: number;
   isBranchActive: boolean;
   isServiceActive: boolean;
@@ -35,7 +39,7 @@ export interface StaffCalendar extends BranchCalendar {
 }
 
 /** The FROM and WHERE of a branch's current therapists (alias `e`, with their `rota`) who perform the service. */
-export function fromTherapists(branchId: string, serviceId?: string): Sql {
+export function fromTherapists(branchId: string | Sql, serviceId?: string): Sql {
   return sql`
     from employees e left join rotas rota on rota.employee_id = e.user_id
     where e.branch_id = ${branchId} and e.job = 'therapist' and e.end_date is null
@@ -43,8 +47,8 @@ export function fromTherapists(branchId: string, serviceId?: string): Sql {
 }
 
 /** Everything that the availability rule needs, as columns of the branch `b`. */
-function selectCalendarColumns(range: CalendarRange, serviceId?: string): Sql {
-  const { branchId, therapistId, therapistLimit, firstDate, lastDate } = range;
+function selectCalendarColumns(range: Omit<CalendarRange, 'branchId'>, serviceId?: string): Sql {
+  const { therapistId, therapistLimit, firstDate, lastDate } = range;
   const rangeStart = toInstant(firstDate).toISOString();
   const rangeEnd = toInstant(addDays(lastDate, 1)).toISOString();
   return sql`
@@ -65,20 +69,37 @@ function selectCalendarColumns(range: CalendarRange, serviceId?: string): Sql {
           select array[epoch_minute(start_at), epoch_minute(end_at)] from absences
           where employee_id = e.user_id and end_at > ${rangeStart} and start_at < ${rangeEnd})
       )
-      ${fromTherapists(branchId, serviceId)} and ${matchOptional(sql`e.user_id`, therapistId)}
+      ${fromTherapists(sql`b.id`, serviceId)} and ${matchOptional(sql`e.user_id`, therapistId)}
       order by e.user_id ${therapistLimit ? sql`limit ${therapistLimit}` : empty}
     )) as therapists`;
 }
 
-export async function loadCalendar(db: Db, query: CalendarQuery): Promise<ServiceCalendar> {
-  const { branchId, serviceId, moving } = query;
-  const calendar = await db.queryRow<ServiceCalendar>(sql`
-    select s.duration_min, s.active as is_service_active, ${selectCalendarColumns(query, serviceId)}
-    from branches b, services s
-    where b.id = ${branchId} and s.id = ${serviceId}`);
+/** `branches` selects rows of `branches`. The calendars come in the order of their names. */
+export async function loadBranchCalendars(
+  db: Db,
+  branches: Sql,
+  query: Omit<CalendarQuery, 'branchId'>,
+): Promise<ServiceCalendar[]> {
+  const { serviceId, courseId, moving } = query;
+  const calendars = await db.queryRows<ServiceCalendar>(sql`
+    select b.id as branch_id, b.name as branch_name, b.address_text as branch_address,
+      s.duration_min, s.active as is_service_active, ${selectCalendarColumns(query, serviceId)}
+    from (${branches}) b, services s
+    where s.id = ${serviceId}
+    order by b.search_name, b.id`);
 
-  if (moving) return releaseOwnTime(calendar, moving);
-  return query.courseId ? { ...calendar, isServiceActive: true } : calendar;
+  if (moving) return calendars.map((calendar) => releaseOwnTime(calendar, moving));
+  return courseId ? calendars.map((calendar) => ({ ...calendar, isServiceActive: true })) : calendars;
+}
+
+export async function loadCalendar(db: Db, query: CalendarQuery): Promise<ServiceCalendar> {
+  const [calendar] = await loadBranchCalendars(
+    db,
+    sql`select * from branches where id = ${query.branchId}`,
+    query,
+  );
+  if (!calendar) throw new ApiError('not_found');
+  return calendar;
 }
 
 export function loadStaffCalendar(db: Db, range: CalendarRange): Promise<StaffCalendar> {

@@ -18,13 +18,15 @@ export async function settleCharge(
   const { id, customerId, branchId } = appointment;
   const source = { branchId, sourceType: 'appointment', sourceId: id } as const;
 
-  await settleEarnedPoints(
-    tx,
-    { customerId, branchId, reason: 'service', refId: id, note: appointment.serviceName },
-    charge,
-  );
-  await settleCommission(tx, { ...source, employeeId: appointment.therapistId }, charge);
-  await postFinanceEntry(tx, { ...source, kind: 'income', category: 'service', amountVnd, byUserId });
+  await Promise.all([
+    settleEarnedPoints(
+      tx,
+      { customerId, branchId, reason: 'service', refId: id, note: appointment.serviceName },
+      charge,
+    ),
+    settleCommission(tx, { ...source, employeeId: appointment.therapistId }, charge),
+    postFinanceEntry(tx, { ...source, kind: 'income', category: 'service', amountVnd, byUserId }),
+  ]);
 }
 
 /** For a discount or a refund; a course visit takes neither. `appointment` comes from `lockAppointment`. */

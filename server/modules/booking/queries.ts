@@ -6,17 +6,21 @@ import { empty, type Sql, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { lockUser } from '../people/users';
 
-/** Selects from the alias `a`. */
-export const SELECT_APPOINTMENTS = sql`
-  select a.id, a.customer_id, a.branch_id, a.service_id, a.therapist_id, a.any_therapist, a.start_at, a.end_at,
-    a.status, a.note, a.price_vnd, a.course_id, a.needs_handover, a.checked_in_at, a.created_at,
-    (select name from users where id = a.customer_id) as customer_name,
-    (select name from users where id = a.therapist_id) as therapist_name,
-    b.name as branch_name, b.address_text as branch_address, b.phone as branch_phone,
-    s.name as service_name, s.category as service_category
+export const APPOINTMENT_COLUMNS = sql`
+  a.id, a.customer_id, a.branch_id, a.service_id, a.therapist_id, a.any_therapist, a.start_at, a.end_at,
+  a.status, a.note, a.price_vnd, a.course_id, a.needs_handover, a.checked_in_at, a.created_at,
+  (select name from users where id = a.customer_id) as customer_name,
+  (select name from users where id = a.therapist_id) as therapist_name,
+  b.name as branch_name, b.address_text as branch_address, b.phone as branch_phone,
+  s.name as service_name, s.category as service_category`;
+
+export const FROM_APPOINTMENTS = sql`
   from appointments a
   join branches b on b.id = a.branch_id
   join services s on s.id = a.service_id`;
+
+/** Selects from the alias `a`. */
+export const SELECT_APPOINTMENTS = sql`select ${APPOINTMENT_COLUMNS} ${FROM_APPOINTMENTS}`;
 
 /** Appointments that start on the local dates `from` to `to`, both included and both optional. */
 export function matchStartDates(from?: string, to?: string): Sql {

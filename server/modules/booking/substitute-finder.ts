@@ -1,10 +1,6 @@
 import type { Appointment } from '@/contract/routes/appointments';
-import { findFreeTherapistIds, type MinuteRange, toEpochMinute } from '@/contract/rules/slots';
+import { findFreeTherapistIds, toMinuteRange } from '@/contract/rules/slots';
 import { listServiceTherapists, type StaffCalendar } from './calendar';
-
-function toMinuteRange({ startAt, endAt }: Appointment): MinuteRange {
-  return [toEpochMinute(startAt), toEpochMinute(endAt)];
-}
 
 /** A copy of `calendar` in which `appointment` takes the time of `therapistId`, or nobody's when that is null. */
 function moveBooking(

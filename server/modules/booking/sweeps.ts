@@ -14,8 +14,9 @@ function createStatusSweep(status: AppointmentStatus, matchDue: (now: Date) => S
     (now) => sql`select id from appointments where ${matchDue(now)}`,
     async (tx, id) => {
       const appointment = await lockAppointment(tx, id);
-      const isStillDue = await tx.findRow(
-        sql`select 1 from appointments where id = ${id} and ${matchDue(tx.now)}`,
+      // In the WHERE clause, the condition would let PostgreSQL scan the index of all due rows for each one.
+      const { isStillDue } = await tx.queryRow<{ isStillDue: boolean }>(
+        sql`select ${matchDue(tx.now)} as is_still_due from appointments where id = ${id}`,
       );
       if (isStillDue) await transitionAppointment(tx, appointment, status, SYSTEM_INITIATOR);
     },

@@ -9,11 +9,12 @@ import {
   SLOT_STEP_MINUTES,
   type TherapistCalendar,
   toEpochMinute,
+  toMinuteRange,
 } from '@/contract/rules/slots';
 import { addDays, MINUTE_MS, toInstant } from '@/contract/rules/time';
 import type { Db } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
-import { matchStartDates, SELECT_APPOINTMENTS } from '../booking/queries';
+import { APPOINTMENT_COLUMNS, FROM_APPOINTMENTS, matchStartDates } from '../booking/queries';
 
 interface BoardTherapist extends Pick<TherapistCalendar, 'id' | 'hireDate' | 'shifts'> {
   name: string;
@@ -27,8 +28,16 @@ interface BranchDay extends Pick<BranchCalendar, 'openTime' | 'closeTime'> {
   therapists: BoardTherapist[];
 }
 
-function toIsoString(epochMinute: number): string {
-  return new Date(epochMinute * MINUTE_MS).toISOString();
+type MinuteFormatter = (epochMinute: number) => string;
+
+/** Formats as ISO 8601, each minute once: the columns repeat the same few times, and `toISOString` is slow. */
+function createMinuteFormatter(): MinuteFormatter {
+  const texts = new Map<number, string>();
+  return (epochMinute) => {
+    const text = texts.get(epochMinute) ?? new Date(epochMinute * MINUTE_MS).toISOString();
+    texts.set(epochMinute, text);
+    return text;
+  };
 }
 
 function getOpeningHours({ date, openTime, closeTime }: BranchDay): MinuteRange {
@@ -37,11 +46,9 @@ function getOpeningHours({ date, openTime, closeTime }: BranchDay): MinuteRange 
 
 function listBoardAppointments(db: Db, branchId: string, date: string): Promise<BoardAppointment[]> {
   return db.queryRows(sql`
-    select appointment.*, (select is_unpaid(a) from appointments a where a.id = appointment.id)
-    from (
-      ${SELECT_APPOINTMENTS}
-      where a.branch_id = ${branchId} and a.status <> 'cancelled' and ${matchStartDates(date, date)}) appointment
-    order by start_at`);
+    select ${APPOINTMENT_COLUMNS}, is_unpaid(a) ${FROM_APPOINTMENTS}
+    where a.branch_id = ${branchId} and a.status <> 'cancelled' and ${matchStartDates(date, date)}
+    order by a.start_at`);
 }
 
 /** A former therapist who is in `bookedTherapistIds` keeps a column, with no shifts. */
@@ -72,57 +79,54 @@ function loadBranchDay(
     from branches b where b.id = ${branchId}`);
 }
 
-function buildColumn(
-  day: BranchDay,
-  therapist: BoardTherapist,
-  appointments: BoardAppointment[],
-  now: Date,
-): BoardColumn {
+function buildColumns(day: BranchDay, appointments: BoardAppointment[], now: Date): BoardColumn[] {
   const { date, openTime, closeTime } = day;
-  const calendar: BranchCalendar = {
-    openTime,
-    closeTime,
-    closures: day.closureName === null ? [] : [{ startDate: date, endDate: date }],
-    therapists: [
-      {
-        ...therapist,
-        bookings: appointments.map(({ startAt, endAt }) => [toEpochMinute(startAt), toEpochMinute(endAt)]),
-        absences: therapist.absences.map((absence) => absence.range),
-      },
-    ],
-  };
-  const workingRanges = getTherapistDays(calendar, date)[0]?.workingRanges ?? [];
-  const offPeriods = listOffPeriods(getOpeningHours(day), workingRanges, therapist.absences);
+  const closures = day.closureName === null ? [] : [{ startDate: date, endDate: date }];
+  const openingHours = getOpeningHours(day);
+  const isBookable = day.isActive && date <= getLastBookableDate(now);
   const gapSearch = { date, durationMin: SLOT_STEP_MINUTES, earliestStart: getEarliestStart(now, 'desk') };
-  const gaps = day.isActive && date <= getLastBookableDate(now) ? listFreeSlots(calendar, gapSearch) : [];
+  const formatMinute = createMinuteFormatter();
 
-  return {
-    therapistId: therapist.id,
-    therapistName: therapist.name,
-    appointments,
-    offPeriods: offPeriods.map(({ reason, range: [start, end] }) => ({
-      reason,
-      startAt: toIsoString(start),
-      endAt: toIsoString(end),
-    })),
-    gaps: gaps.map((startAt) => startAt.toISOString()),
-  };
+  return day.therapists.map(({ id, name, hireDate, shifts, absences }) => {
+    const ownAppointments = appointments.filter(({ therapistId }) => therapistId === id);
+    const bookings = ownAppointments.map(toMinuteRange);
+    const therapist = { id, hireDate, shifts, bookings, absences: absences.map(({ range }) => range) };
+    const calendar: BranchCalendar = { openTime, closeTime, closures, therapists: [therapist] };
+    const workingRanges = getTherapistDays(calendar, date)[0]?.workingRanges ?? [];
+    const gaps = isBookable ? listFreeSlots(calendar, gapSearch) : [];
+    return {
+      therapistId: id,
+      therapistName: name,
+      appointments: ownAppointments,
+      offPeriods: listOffPeriods(openingHours, workingRanges, absences).map(
+        ({ reason, range: [start, end] }) => ({
+          reason,
+          startAt: formatMinute(start),
+          endAt: formatMinute(end),
+        }),
+      ),
+      gaps: gaps.map((startAt) => formatMinute(toEpochMinute(startAt))),
+    };
+  });
 }
 
 export async function getDayBoard(db: Db, branchId: string, date: string): Promise<DayBoard> {
   const appointments = await listBoardAppointments(db, branchId, date);
   const bookedTherapistIds = [...new Set(appointments.map(({ therapistId }) => therapistId))];
   const day = await loadBranchDay(db, branchId, date, bookedTherapistIds);
-  const [opening, closing] = getOpeningHours(day);
 
+  // ISO 8601 instants in UTC compare as text.
+  let startAt = toInstant(date, day.openTime).toISOString();
+  let endAt = toInstant(date, day.closeTime).toISOString();
+  for (const appointment of appointments) {
+    if (appointment.startAt < startAt) startAt = appointment.startAt;
+    if (appointment.endAt > endAt) endAt = appointment.endAt;
+  }
   return {
     date,
-    startAt: toIsoString(Math.min(opening, ...appointments.map(({ startAt }) => toEpochMinute(startAt)))),
-    endAt: toIsoString(Math.max(closing, ...appointments.map(({ endAt }) => toEpochMinute(endAt)))),
+    startAt,
+    endAt,
     closureName: day.closureName,
-    columns: day.therapists.map((therapist) => {
-      const ownAppointments = appointments.filter(({ therapistId }) => therapistId === therapist.id);
-      return buildColumn(day, therapist, ownAppointments, db.now);
-    }),
+    columns: buildColumns(day, appointments, db.now),
   };
 }

@@ -19,7 +19,8 @@ export const SELECT_LEAVE_REQUESTS = sql`
 /** Pending and approved requests that share a date with `period`. */
 export function matchActiveLeave(period: DatePeriod): Sql {
   return sql`
-    l.status in ('pending', 'approved') and l.end_date >= ${period.startDate} and l.start_date <= ${period.endDate}`;
+    l.status in ('pending', 'approved')
+    and daterange(l.start_date, l.end_date, '[]') && daterange(${period.startDate}, ${period.endDate}, '[]')`;
 }
 
 /** A request is visible to its employee and to the managers of their branch. */

@@ -1,4 +1,5 @@
-import { type liveRoutes, LONG_POLL_TIMEOUT_MS } from '@/contract/routes/live';
+import { LIMITS } from '@/contract/limits';
+import type { liveRoutes } from '@/contract/routes/live';
 import type { Handlers } from '@/server/http/handler';
 import type { ServerModule } from '@/server/module';
 
@@ -12,7 +13,7 @@ const handlers: Handlers<typeof liveRoutes> = {
       };
       const missed = changeFeed.readSince(input.cursor, subscriber);
       if (missed.topics.length > 0) return missed;
-      await changeFeed.waitForChange(subscriber, LONG_POLL_TIMEOUT_MS, request.onClose);
+      await changeFeed.waitForChange(subscriber, LIMITS.longPollMs, request.onClose);
       return changeFeed.readSince(missed.cursor, subscriber);
     },
   },

@@ -1,4 +1,5 @@
-import { type inboxRoutes, MAX_UNREAD_COUNT, type Notification } from '@/contract/routes/notifications';
+import { LIMITS } from '@/contract/limits';
+import type { inboxRoutes, Notification } from '@/contract/routes/notifications';
 import { queryPage } from '@/server/db/pagination';
 import { type Sql, sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
@@ -19,7 +20,7 @@ export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   getUnreadCount: ({ db, scope }) =>
     db.queryRow(sql`
       select count(*) as unread_count
-      from (select 1 from notifications where user_id = ${scope.userId} and read_at is null limit ${MAX_UNREAD_COUNT}) unread`),
+      from (select 1 from notifications where user_id = ${scope.userId} and read_at is null limit ${LIMITS.unreadCount}) unread`),
 
   async markNotificationRead({ tx, scope, input }) {
     await tx.execute(sql`

@@ -2,7 +2,7 @@ import type { NotificationKind } from '@/contract/routes/notifications';
 import { isInQuietHours } from '@/contract/rules/quiet-hours';
 import { addMinutes, DAY_MINUTES } from '@/contract/rules/time';
 import { idInputSchema, type Language } from '@/contract/schemas';
-import type { Database, Transaction } from '@/server/db/database';
+import type { Database, Db, Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import { enqueueJobs, type Job } from '@/server/jobs/job';
 import type { Services } from '@/server/services';
@@ -37,14 +37,14 @@ interface NewMessage extends MessageContent {
 type OutgoingMessage = MessageContent & { userId: string; channel: Channel };
 
 /** The `sending` status commits before the gateway is called, so a job that reruns after a crash sends nothing. */
-async function claimMessage(tx: Transaction, id: string): Promise<OutgoingMessage | undefined> {
-  if (isInQuietHours(tx.now)) {
-    await tx.execute(sql`
+async function claimMessage(db: Db, id: string): Promise<OutgoingMessage | undefined> {
+  if (isInQuietHours(db.now)) {
+    await db.execute(sql`
       update outgoing_messages set status = 'deferred' where id = ${id} and channel = 'sms' and status = 'queued'`);
   }
-  return tx.findRow(sql`
+  return db.findRow(sql`
     update outgoing_messages set status = 'sending'
-    where id = ${id} and status = 'queued' and expires_at > ${tx.now}
+    where id = ${id} and status = 'queued' and expires_at > ${db.now}
     returning user_id, channel, kind, texts`);
 }
 
@@ -68,18 +68,16 @@ export const deliverMessageJob: Job<{ id: string }> = {
   name: 'deliver_message',
   payloadSchema: idInputSchema,
   async run({ id }, services) {
-    const { database } = services;
-    const message = await database.runTransaction((tx) => claimMessage(tx, id));
+    const db = services.database.getReader();
+    const message = await claimMessage(db, id);
     if (!message) return;
     try {
       await sendMessage(message, services);
     } catch (error) {
-      await database.runTransaction((tx) =>
-        tx.execute(sql`update outgoing_messages set status = 'queued' where id = ${id}`),
-      );
+      await db.execute(sql`update outgoing_messages set status = 'queued' where id = ${id}`);
       throw error;
     }
-    await database.runTransaction((tx) => tx.execute(sql`delete from outgoing_messages where id = ${id}`));
+    await db.execute(sql`delete from outgoing_messages where id = ${id}`);
   },
 };
 

@@ -26,11 +26,13 @@ export interface NewNotification {
 function deleteSupersededSms(notifications: readonly NewNotification[]): Sql {
   const keys = notifications
     .filter(({ refId, keepsUnsentSms }) => refId && !keepsUnsentSms)
-    .map(({ userIds, refId }) => ({ userIds, refId }));
+    .flatMap(({ userIds, refId }) => userIds.map((userId) => ({ userId, refId })));
+  const userIds = keys.map((key) => key.userId);
+  // The first condition repeats part of the last, so that the index applies however long the queue is.
   return sql`
     delete from outgoing_messages
-    using json_to_recordset(${JSON.stringify(keys)}) as key ("userIds" uuid[], "refId" uuid)
-    where user_id = any(key."userIds") and ref_id = key."refId" and channel = 'sms'`;
+    where user_id = any(${userIds}) and channel = 'sms'
+      and (user_id, ref_id) in (select * from unnest(${userIds}::uuid[], ${keys.map((key) => key.refId)}::uuid[]))`;
 }
 
 /** Notifies the users whose settings allow each `kind`. Each channel takes one statement for the whole list. */

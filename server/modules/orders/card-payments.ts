@@ -6,6 +6,7 @@ import { getPaymentDeadline, hasReceivedPayment, isAwaitingCardPayment } from '@
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import type { Services } from '@/server/services';
+import { lockUser } from '../people/users';
 import { requestSurplusRefund } from './card-refunds';
 import { markOrderStale, notifyDeskOfOrder, recordOrderEvent } from './events';
 import { callProvider } from './provider';
@@ -23,14 +24,13 @@ interface CardPayment {
 
 const SELECT_PAYMENTS = sql`select order_id, amount_vnd, status, checkout_url from card_payments`;
 
-/** Returns the reference of a new attempt to pay the order. */
-export async function createPaymentAttempt(tx: Transaction, orderId: string): Promise<string> {
-  const order = await lockOrder(tx, orderId);
+/** Returns the reference of a new attempt to pay `order`, which comes from `lockOrder`. */
+export async function createPaymentAttempt(tx: Transaction, order: Order): Promise<string> {
   if (!isAwaitingCardPayment(order) || tx.now >= getPaymentDeadline(order)) {
     throw new ApiError('order_not_payable');
   }
   const { id } = await tx.queryRow<{ id: string }>(sql`
-    insert into card_payments (order_id, amount_vnd, created_at) values (${orderId}, ${order.totalVnd}, ${tx.now})
+    insert into card_payments (order_id, amount_vnd, created_at) values (${order.id}, ${order.totalVnd}, ${tx.now})
     returning id`);
   return id;
 }
@@ -42,9 +42,11 @@ export async function requestCheckoutUrl(
   returnTo: ReturnTarget,
 ): Promise<string> {
   const { database, settings } = services;
-  const payment = await database
-    .getReader()
-    .queryRow<CardPayment>(sql`${SELECT_PAYMENTS} where id = ${reference}`);
+  const payment = await database.getReader().queryRow<
+    CardPayment & Pick<Order, 'customerId' | 'branchId'>
+  >(sql`
+    select payment.*, o.customer_id, o.branch_id
+    from (${SELECT_PAYMENTS} where id = ${reference}) payment join orders o on o.id = payment.order_id`);
   if (payment.checkoutUrl) return payment.checkoutUrl;
 
   const linkPrefix = returnTo === 'app' ? APP_LINK_PREFIX : `${settings.PUBLIC_URL}/app/`;
@@ -57,10 +59,12 @@ export async function requestCheckoutUrl(
     }),
   );
   await database.runTransaction(async (tx) => {
-    const order = await lockOrder(tx, payment.orderId);
+    lockUser(tx, payment.customerId);
     tx.send(sql`update card_payments set checkout_url = ${checkoutUrl} where id = ${reference}`);
-    tx.send(sql`update orders set pay_status = 'unpaid' where id = ${order.id} and pay_status = 'failed'`);
-    markOrderStale(tx, order);
+    tx.send(
+      sql`update orders set pay_status = 'unpaid' where id = ${payment.orderId} and pay_status = 'failed'`,
+    );
+    markOrderStale(tx, payment);
   });
   return checkoutUrl;
 }

@@ -17,17 +17,17 @@ export async function settleOrderCharge(
   if (amountVnd === 0) return;
   const source = { branchId: order.branchId, sourceType: 'order', sourceId: order.id } as const;
 
-  await settleEarnedPoints(tx, { ...toPointSource(order), reason: 'order' }, charge);
-  const { sellerId } = await tx.queryRow<{ sellerId: string | null }>(
-    sql`select seller_id from orders where id = ${order.id}`,
-  );
+  const [{ sellerId }] = await Promise.all([
+    tx.queryRow<{ sellerId: string | null }>(sql`select seller_id from orders where id = ${order.id}`),
+    settleEarnedPoints(tx, { ...toPointSource(order), reason: 'order' }, charge),
+    postFinanceEntry(tx, {
+      ...source,
+      kind: 'income',
+      category: 'product',
+      amountVnd,
+      note: order.code,
+      byUserId,
+    }),
+  ]);
   if (sellerId) await settleCommission(tx, { ...source, employeeId: sellerId }, charge);
-  await postFinanceEntry(tx, {
-    ...source,
-    kind: 'income',
-    category: 'product',
-    amountVnd,
-    note: order.code,
-    byUserId,
-  });
 }

@@ -76,7 +76,9 @@ export const checkoutHandlers: Handlers<CheckoutRoutes> = {
       const order = await getOrder(db, placedOrder.id);
       if (!needsCheckoutUrl(order)) return order;
       const { database } = services;
-      const reference = await database.runTransaction((tx) => createPaymentAttempt(tx, order.id));
+      const reference = await database.runTransaction(async (tx) =>
+        createPaymentAttempt(tx, await lockOrder(tx, order.id)),
+      );
       try {
         return { ...order, checkoutUrl: await requestCheckoutUrl(services, reference, input.returnTo) };
       } catch (error) {

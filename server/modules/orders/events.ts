@@ -7,7 +7,7 @@ import { listBranchUserIds } from '../people/roles';
 import { describeOrder, isOrderMessage } from './messages';
 import { buildReceipt } from './receipt';
 
-export function markOrderStale(tx: Transaction, order: Order): void {
+export function markOrderStale(tx: Transaction, order: Pick<Order, 'customerId' | 'branchId'>): void {
   tx.markStale(['orders'], { userIds: [order.customerId], branchId: order.branchId });
 }
 

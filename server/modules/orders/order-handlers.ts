@@ -4,7 +4,7 @@ import { isOrderOpen } from '@/contract/rules/order-status';
 import { queryPage } from '@/server/db/pagination';
 import { empty, matchOptional, sql } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
-import { getVisibleOrder, IS_REFUND_STUCK, lockOrder, SELECT_ORDERS } from './queries';
+import { getVisibleOrder, IS_REFUND_STUCK, lockVisibleOrder, SELECT_ORDERS } from './queries';
 import { transitionOrder } from './transition';
 
 type OrderRoutes = Pick<
@@ -51,8 +51,8 @@ export const orderHandlers: Handlers<OrderRoutes> = {
     }),
 
   async setOrderStatus({ tx, scope, input }) {
-    const { id, branchId } = await getVisibleOrder(tx, scope, input.id);
-    const actor = scope.hasBranch(branchId) ? 'desk' : 'customer';
-    return transitionOrder(tx, await lockOrder(tx, id), input.status, { actor, userId: scope.userId });
+    const order = await lockVisibleOrder(tx, scope, input.id);
+    const actor = scope.hasBranch(order.branchId) ? 'desk' : 'customer';
+    return transitionOrder(tx, order, input.status, { actor, userId: scope.userId });
   },
 };

@@ -3,13 +3,14 @@ import type { paymentsRoutes } from '@/contract/routes/payments';
 import type { Handlers } from '@/server/http/handler';
 import { applyPaymentConfirmation, createPaymentAttempt, requestCheckoutUrl } from './card-payments';
 import { sendPendingRefunds } from './card-refunds';
-import { getVisibleOrder } from './queries';
+import { getVisibleOrder, lockVisibleOrder } from './queries';
 
 export const paymentHandlers: Handlers<typeof paymentsRoutes> = {
   createOrderPayment: {
-    async handleManually({ db, scope, input, runTransaction, services }) {
-      const { id } = await getVisibleOrder(db, scope, input.id);
-      const reference = await runTransaction((tx) => createPaymentAttempt(tx, id));
+    async handleManually({ scope, input, runTransaction, services }) {
+      const reference = await runTransaction(async (tx) =>
+        createPaymentAttempt(tx, await lockVisibleOrder(tx, scope, input.id)),
+      );
       return { checkoutUrl: await requestCheckoutUrl(services, reference, input.returnTo) };
     },
   },

@@ -1,6 +1,6 @@
 import type { Order } from '@/contract/routes/orders';
 import type { Db, Transaction } from '@/server/db/database';
-import { sql } from '@/server/db/sql';
+import { type Sql, sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { lockUser } from '../people/users';
 
@@ -37,10 +37,12 @@ export const SELECT_ORDERS = sql`
     from card_payments payment where payment.order_id = o.id) card`;
 
 /** An order is visible to its customer and to the branches of `scope`. */
+function matchVisibleOrder(scope: Scope, id: string): Sql {
+  return sql`o.id = ${id} and (o.customer_id = ${scope.userId} or ${scope.matchBranch(sql`o.branch_id`)})`;
+}
+
 export function getVisibleOrder(db: Db, scope: Scope, id: string): Promise<Order> {
-  return db.queryRow(sql`
-    ${SELECT_ORDERS}
-    where o.id = ${id} and (o.customer_id = ${scope.userId} or ${scope.matchBranch(sql`o.branch_id`)})`);
+  return db.queryRow(sql`${SELECT_ORDERS} where ${matchVisibleOrder(scope, id)}`);
 }
 
 /** Applies no scope: for a record that the caller was already allowed to change. */
@@ -52,4 +54,10 @@ export function getOrder(db: Db, id: string): Promise<Order> {
 export function lockOrder(tx: Transaction, id: string): Promise<Order> {
   lockUser(tx, sql`(select customer_id from orders where id = ${id})`);
   return getOrder(tx, id);
+}
+
+/** As `lockOrder`, within `scope`. */
+export function lockVisibleOrder(tx: Transaction, scope: Scope, id: string): Promise<Order> {
+  lockUser(tx, sql`(select customer_id from orders o where ${matchVisibleOrder(scope, id)})`);
+  return getVisibleOrder(tx, scope, id);
 }

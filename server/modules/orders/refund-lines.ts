@@ -54,8 +54,10 @@ export async function refundOrderLines(
 
   if (points > 0) await restoreRedeemedPoints(tx, { ...toPointSource(order), reason: 'redeem' }, points);
   const previousVnd = order.totalVnd - order.refundedVnd;
-  await settleOrderCharge(tx, order, { previousVnd, currentVnd: previousVnd - amountVnd }, byUserId);
-  if (restock) await returnStock(tx, toMoveSource(order, byUserId), lines);
+  await Promise.all([
+    settleOrderCharge(tx, order, { previousVnd, currentVnd: previousVnd - amountVnd }, byUserId),
+    restock && returnStock(tx, toMoveSource(order, byUserId), lines),
+  ]);
 
   const isRefundedToCard = order.canRefundToCard && amountVnd > 0;
   if (isRefundedToCard) requestOrderRefund(tx, orderId, amountVnd);

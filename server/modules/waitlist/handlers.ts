@@ -4,11 +4,12 @@ import type { Transaction } from '@/server/db/database';
 import { toSinglePage } from '@/server/db/pagination';
 import { sql, toInsertValues } from '@/server/db/sql';
 import type { Handlers } from '@/server/http/handler';
+import { loadCalendar } from '../booking/calendar';
 import { loadSlotConstraints } from '../booking/slot-finder';
 import { queueWaitlistChecks } from '../booking/waitlist-checks';
 import { getCourseForService } from '../courses/visits';
 import { lockActiveUser } from '../people/users';
-import { getDayState, listNextStartTimes, listOtherBranches } from './alternatives';
+import { getBranchOutlook, getDayState, listOtherBranches } from './alternatives';
 import { findFreeStartAt, matchEnded, SELECT_WAITLIST } from './entries';
 
 async function assertBelowWaitlistLimit(tx: Transaction, customerId: string): Promise<void> {
@@ -24,19 +25,19 @@ export const waitlistHandlers: Handlers<typeof waitlistRoutes> = {
     const constraints = await loadSlotConstraints(db, scope, input);
     // An appointment cannot move to another branch, and a desk books only at its own.
     const canChangeBranch = !input.appointmentId && constraints.booker === 'customer';
-    const [dayState, nextStartTimes, otherBranches] = await Promise.all([
-      getDayState(db, input, constraints),
-      listNextStartTimes(db, input, constraints),
+    const [outlook, otherBranches] = await Promise.all([
+      getBranchOutlook(db, input, constraints),
       canChangeBranch ? listOtherBranches(db, input, constraints) : [],
     ]);
-    return { dayState, nextStartTimes, otherBranches };
+    return { ...outlook, otherBranches };
   },
 
   async joinWaitlist({ tx, scope: { userId: customerId }, input }) {
     const { branchId, serviceId, courseId, date } = input;
     await lockActiveUser(tx, customerId);
     const course = courseId ? await getCourseForService(tx, courseId, { customerId, serviceId }) : undefined;
-    if ((await getDayState(tx, input, { booker: 'customer', course })) !== 'full')
+    const calendar = await loadCalendar(tx, { ...input, firstDate: date, lastDate: date });
+    if (getDayState(calendar, date, { booker: 'customer', course }, tx.now) !== 'full')
       throw new ApiError('day_not_full');
 
     // Joining the same day again replaces the entry, which may have named another therapist.

@@ -4,6 +4,13 @@
 -- A write appends the difference in its record's facts to report_changes, where writers never wait for each
 -- other. The sweep moves those rows into report_totals. Reports read report_figures, which is the two together.
 
+call lock_tables('appointments', 'branch_stock', 'course_entries', 'finance_entries', 'order_lines', 'orders',
+  'products', 'stock_levels');
+
+-- Only reports read these.
+drop index appointments_sales, orders_branch_id_done_at_idx, course_entries_date_type_amount_vnd_idx,
+  course_entries_branch_id_date_type_amount_vnd_serving_branc_idx;
+
 -- date is a day, the first day of a month, or null for a current balance. item_id is what a ranking ranks.
 create type report_fact as (
   metric text collate "C",
@@ -172,6 +179,5 @@ create trigger record_report_changes after update of price_vnd, active
 create trigger record_report_changes after insert or update of quantity, low_threshold
   on stock_levels for each row execute function record_report_changes();
 
--- Creating the triggers has locked their tables against writes, so no record is missed or counted twice.
 insert into report_totals select * from recalculated_report_totals order by metric, branch_id, date;
 analyze report_totals;
