@@ -6,10 +6,9 @@ import { type ComponentType, type ReactElement, useEffect, useState } from 'reac
 import { useTranslation } from 'react-i18next';
 import { InboxSync } from '@/components/inbox/InboxSync';
 import { PushedScreenLayout } from '@/components/shell/PushedScreenLayout';
-import type { TabDefinition } from '@/components/shell/RoleTabs';
 import { COLORS } from '@/constants/theme';
 import { type Grant, isAdmitted, type Role } from '@/contract/access';
-import { HOME_SCREENS, listHomeRoles } from '@/lib/navigation';
+import { HOME_SCREENS, listHomeRoles, type TabDefinition } from '@/lib/navigation';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { stackScreens } from './_screens';
 import { CUSTOMER_TABS, CustomerTabs } from './customer/_layout';

@@ -17,7 +17,8 @@ export function useFetchOnFocus(queryKey: QueryKey, staleTime: number): () => bo
       { cancelRefetch: false },
     );
   });
-  useEffect(() => navigation?.addListener('focus', () => refetchIfStale()), [navigation]);
+  // The timeout lets the screen appear before its requests start.
+  useEffect(() => navigation?.addListener('focus', () => setTimeout(() => refetchIfStale())), [navigation]);
 
   return () => navigation?.isFocused() ?? true;
 }

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 import type { Actor, Role } from '@/contract/access';
 
@@ -34,6 +35,12 @@ export type ManageTabParams = {
   Inventory: { filter?: 'all' | 'low' } | undefined;
   Finance: { section?: 'months' | 'entries' | 'statements' } | undefined;
 };
+
+export interface TabDefinition {
+  name: keyof (CustomerTabParams & EmployeeTabParams & ManageTabParams);
+  icon: LucideIcon;
+  getComponent(): ComponentType;
+}
 
 export const HOME_SCREENS = {
   customer: 'CustomerTabs',

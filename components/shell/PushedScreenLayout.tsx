@@ -5,10 +5,9 @@ import {
   useNavigationState,
 } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import type { TabDefinition } from '@/lib/navigation';
 import { Rail } from './Rail';
-import type { TabDefinition } from './RoleTabs';
 
 /** Below this width the front desk needs the rail's room for its board and its bill. */
 const RAIL_MIN_WINDOW_WIDTH = 1100;
@@ -20,7 +19,6 @@ interface HomeTabs {
 }
 
 function HomeRail({ homeName, tabs }: HomeTabs): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const activeTabName = useNavigationState(({ routes }) => {
     const homeRoute = routes.findLast(({ name }) => name === homeName);
@@ -28,12 +26,9 @@ function HomeRail({ homeName, tabs }: HomeTabs): ReactElement {
   });
   return (
     <Rail
-      tabs={tabs.map(({ name, icon: TabIcon }) => ({
-        title: t(`common.tabs.${name}`),
-        isActive: name === activeTabName,
-        renderIcon: (props) => <TabIcon {...props} />,
-        onPress: () => navigation.dispatch(StackActions.popTo(homeName, { screen: name })),
-      }))}
+      tabs={tabs}
+      activeName={activeTabName}
+      onSelect={(name) => navigation.dispatch(StackActions.popTo(homeName, { screen: name }))}
     />
   );
 }

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LotusLogo } from '@/components/ui/lotus-logo';
 import { Text } from '@/components/ui/text';
-import { TabButton, type TabItem } from './TabButton';
+import { TabButtons, type TabButtonsProps } from './TabButtons';
 
 /** A role's tabs at the left of a tablet. */
-export function Rail({ tabs }: { tabs: readonly TabItem[] }): ReactElement {
+export function Rail(props: TabButtonsProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -21,9 +21,7 @@ export function Rail({ tabs }: { tabs: readonly TabItem[] }): ReactElement {
         <Text variant="section">{t('common.appName')}</Text>
       </View>
       <View role="tablist" className="gap-1">
-        {tabs.map((tab) => (
-          <TabButton key={tab.title} tab={tab} isInRail />
-        ))}
+        <TabButtons {...props} isInRail />
       </View>
     </View>
   );

@@ -1,44 +1,44 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import { type ComponentType, type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
-import type { CustomerTabParams, EmployeeTabParams, ManageTabParams } from '@/lib/navigation';
+import { cn } from '@/lib/cn';
+import type { TabDefinition } from '@/lib/navigation';
 import { TabBar } from './TabBar';
-
-// Already on for phones. Without it a browser keeps inactive tabs painted and reachable by keyboard.
-if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 
-export interface TabDefinition {
-  name: keyof (CustomerTabParams & EmployeeTabParams & ManageTabParams);
-  icon: LucideIcon;
-  getComponent(): ComponentType;
+/** A browser would otherwise keep inactive tabs painted and reachable by keyboard. They keep their layout. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  // A tab that mounts in the background is laid out there too, before it is hidden.
+  const [hasLayout, setHasLayout] = useState(false);
+  return (
+    <View
+      onLayout={() => setHasLayout(true)}
+      className={cn(
+        'flex-1 web:[contain:strict]',
+        hasLayout && !isFocused && 'web:[content-visibility:hidden]',
+      )}
+    >
+      {children}
+    </View>
+  );
 }
 
 export function RoleTabs({ tabs }: { tabs: readonly TabDefinition[] }): ReactElement {
-  const { t } = useTranslation();
   const isWide = useIsWide();
   // The first tab renders alone. The others follow in the background, so that a first visit mounts nothing.
   const isLazy = useDeferredValue(false, true);
   return (
     <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, lazy: isLazy, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
-      {tabs.map(({ name, icon: TabIcon, getComponent }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          getComponent={getComponent}
-          options={{
-            title: t(`common.tabs.${name}`),
-            tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
-          }}
-        />
+      {tabs.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );

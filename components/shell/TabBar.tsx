@@ -1,25 +1,26 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
+import type { TabDefinition } from '@/lib/navigation';
 import { Rail } from './Rail';
-import { TabButton, type TabItem } from './TabButton';
+import { TabButtons } from './TabButtons';
 
 /** A bar at the bottom of a phone, and a rail at the left of a tablet. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: readonly TabDefinition[] }): ReactElement {
   const isWide = useIsWide();
-  const tabs = state.routes.map((route, index): TabItem => {
-    const options = descriptors[route.key]?.options;
-    const isActive = state.index === index;
-    return {
-      title: options?.title ?? route.name,
-      isActive,
-      renderIcon: (props) => options?.tabBarIcon?.({ ...props, focused: isActive }),
-      onPress: () => navigation.navigate(route.name, route.params),
-    };
-  });
+  const openTab = useCallback(
+    (name: string) => navigation.navigate(name, undefined, { merge: true }),
+    [navigation],
+  );
+  const buttonProps = { tabs, activeName: state.routes[state.index]?.name, onSelect: openTab };
 
-  if (isWide) return <Rail tabs={tabs} />;
+  if (isWide) return <Rail {...buttonProps} />;
   return (
     <View
       role="navigation"
@@ -27,9 +28,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <View role="tablist" className="flex-row">
-        {tabs.map((tab) => (
-          <TabButton key={tab.title} tab={tab} />
-        ))}
+        <TabButtons {...buttonProps} />
       </View>
     </View>
   );
