@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Topic } from '@/contract/topics';
 import { Db } from './queries';
-import { type Sql, sql } from './sql';
+import { join, type Sql, sql } from './sql';
 
 export type { Db };
 export type Clock = () => Date;
@@ -15,6 +15,8 @@ export interface Audience {
   everyone?: true;
 }
 export type Change = Audience & { topics: readonly Topic[] };
+
+type LockMode = 'exclusive' | 'shared';
 
 const DEADLOCK_DETECTED = '40P01';
 const IN_FAILED_TRANSACTION = '25P02';
@@ -53,13 +55,18 @@ export class Transaction extends Db {
     this.changes.push({ topics, ...audience });
   }
 
-  /** Takes an advisory lock until the transaction ends. Every later statement runs under it. */
-  acquireLock(key: string, mode: 'exclusive' | 'shared' = 'exclusive'): void {
-    this.send(
+  /** Takes advisory locks, in order, until the transaction ends. Every later statement runs under them. */
+  acquireLocks(locks: readonly { key: string; mode: LockMode }[]): void {
+    const calls = locks.map(({ key, mode }) =>
       mode === 'shared'
-        ? sql`select pg_advisory_xact_lock_shared(hashtextextended(${key}, 0))`
-        : sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+        ? sql`pg_advisory_xact_lock_shared(hashtextextended(${key}, 0))`
+        : sql`pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
     );
+    this.send(sql`select ${join(calls)}`);
+  }
+
+  acquireLock(key: string, mode: LockMode = 'exclusive'): void {
+    this.acquireLocks([{ key, mode }]);
   }
 
   /** Defers a write to a contended row, so its lock is held briefly. Such writes run in `lockKey` order. */

@@ -6,28 +6,38 @@ import { typeParsers } from './type-parsers';
 // Bounds each connection's memory when a statement's text varies with its input.
 const MAX_PREPARED_STATEMENTS = 1000;
 
-const preparedStatements = new Map<string, pg.QueryArrayConfig>();
-const fieldNames = new Map<string, string>();
+interface RowShape {
+  fields: string[];
+  /** V8 turns an object that gains many computed keys one by one into a slow dictionary; a copy of this stays fast. */
+  emptyRow: Record<string, unknown>;
+}
 
-function getQueryConfig(text: string): pg.QueryArrayConfig {
+/** What is reused between runs of one SQL text. */
+interface Statement {
+  config: pg.QueryArrayConfig;
+  /** Set by the first result. PostgreSQL does not let the columns of a prepared statement change. */
+  rowShape?: RowShape;
+}
+
+const preparedStatements = new Map<string, Statement>();
+
+function getStatement(text: string): Statement {
   const preparedStatement = preparedStatements.get(text);
   if (preparedStatement) return preparedStatement;
 
   const { size } = preparedStatements;
   const name = size < MAX_PREPARED_STATEMENTS ? `senlam_${size}` : undefined;
   // On each query pg copies a config's own properties through their descriptors, which is slow, and keeps its prototype.
-  const config: pg.QueryArrayConfig = Object.create({ name, text, rowMode: 'array', types: typeParsers });
-  if (name) preparedStatements.set(text, config);
-  return config;
+  const statement = { config: Object.create({ name, text, rowMode: 'array', types: typeParsers }) };
+  if (name) preparedStatements.set(text, statement);
+  return statement;
 }
 
-function getFieldName(column: string): string {
-  let fieldName = fieldNames.get(column);
-  if (fieldName === undefined) {
-    fieldName = column.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
-    fieldNames.set(column, fieldName);
-  }
-  return fieldName;
+function toRowShape(columns: pg.FieldDef[]): RowShape {
+  const fields = columns.map(({ name }) =>
+    name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase()),
+  );
+  return { fields, emptyRow: Object.fromEntries(fields.map((field) => [field, null])) };
 }
 
 /** Runs prepared statements and returns rows with camelCase fields. */
@@ -45,16 +55,16 @@ export class Db {
     this.isClosed = true;
   }
 
-  private runQuery({ text, values }: Sql): Promise<pg.QueryArrayResult<unknown[]>> {
+  private runStatement({ config }: Statement, values: unknown[]): Promise<pg.QueryArrayResult<unknown[]>> {
     if (this.isClosed) throw new Error('query issued after its transaction ended');
-    return this.connection.query(getQueryConfig(text), values);
+    return this.connection.query(config, values);
   }
 
   async queryRows<Row>(query: Sql): Promise<Row[]> {
-    const result = await this.runQuery(query);
-    const fields = result.fields.map((field) => getFieldName(field.name));
-    // V8 turns an object that gains many computed keys one by one into a slow dictionary; a copy keeps its shape.
-    const emptyRow = Object.fromEntries(fields.map((field) => [field, null]));
+    const statement = getStatement(query.text);
+    const result = await this.runStatement(statement, query.values);
+    statement.rowShape ??= toRowShape(result.fields);
+    const { fields, emptyRow } = statement.rowShape;
     return result.rows.map((values) => {
       const row: Record<string, unknown> = { ...emptyRow };
       fields.forEach((field, index) => (row[field] = values[index]));
@@ -75,6 +85,6 @@ export class Db {
 
   /** Returns the number of rows that the statement affected. */
   async execute(query: Sql): Promise<number> {
-    return (await this.runQuery(query)).rowCount ?? 0;
+    return (await this.runStatement(getStatement(query.text), query.values)).rowCount ?? 0;
   }
 }

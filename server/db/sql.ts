@@ -1,7 +1,7 @@
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { splitSearchWords } from '@/contract/rules/text';
 
-export { empty, sql, type Sql };
+export { empty, join, sql, type Sql };
 
 const columnNames = new Map<string, string>();
 

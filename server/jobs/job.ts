@@ -22,21 +22,20 @@ export interface Job<Payload = unknown> {
   run(payload: Payload, services: Services): Promise<void>;
 }
 
-function callAddJob<Payload>(job: Job<Payload>, payload: Sql): Sql {
-  return sql`graphile_worker.add_job(
-    ${job.name}, ${payload},
-    max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS},
-    priority => ${JOB_PRIORITIES[job.priority ?? 'normal']})`;
-}
-
-/** Queues the job with the transaction, so it runs only if the transaction commits. */
-export function enqueueJob<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload): void {
-  tx.send(sql`select from ${callAddJob(job, sql`${JSON.stringify(payload)}::json`)}`);
-}
-
-/** As `enqueueJob`, once for each row that `statement` returns, with the row as the payload. */
+/** Queues a job for each row that `statement` returns, from its JSON column `payload`. They run only after a commit. */
 export function enqueueJobs<Payload>(tx: Transaction, job: Job<Payload>, statement: Sql): void {
-  tx.send(
-    sql`with payload as (${statement}) select from payload, ${callAddJob(job, sql`to_json(payload.*)`)}`,
-  );
+  const { name, maxAttempts = DEFAULT_MAX_ATTEMPTS, priority = 'normal' } = job;
+  // HAVING skips the call for no rows: it would still send a NOTIFY, which serialises commits.
+  tx.send(sql`
+    with job as (${statement})
+    select from (
+      select array_agg(
+        (${name}, payload, null, null, ${maxAttempts}, null, ${JOB_PRIORITIES[priority]}, null)::graphile_worker.job_spec
+      ) as specs
+      from job having count(*) > 0) batch,
+      graphile_worker.add_jobs(specs)`);
+}
+
+export function enqueueJob<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload): void {
+  enqueueJobs(tx, job, sql`select ${JSON.stringify(payload)}::json as payload`);
 }

@@ -42,16 +42,21 @@ export async function listAffectedBookings(db: Db, change: WorkingTimeChange): P
   const { branchId, therapistId, period } = change;
   const firstDate = period?.startDate ?? toLocalDate(db.now);
   const lastDate = period?.endDate ?? getLastBookableDate(db.now);
+  const selectOpenBookings = sql`
+    select id, therapist_id as "therapistId", service_id as "serviceId", needs_handover as "needsHandover",
+      array[epoch_minute(start_at), epoch_minute(end_at)] as range
+    from appointments a
+    where branch_id = ${branchId} and status in ('pending', 'confirmed') and end_at > ${db.now}
+      and ${matchStartDates(firstDate, lastDate)}`;
+  const isOwnBooking = matchOptional(sql`therapist_id`, therapistId);
+
   const [calendar, { bookings }] = await Promise.all([
     loadStaffCalendar(db, { branchId, therapistId, firstDate, lastDate }),
     db.queryRow<{ bookings: Booking[] }>(sql`
       select coalesce(json_agg(booking), '[]') as bookings from (
-        select id, therapist_id as "therapistId", service_id as "serviceId", needs_handover as "needsHandover",
-          array[epoch_minute(start_at), epoch_minute(end_at)] as range
-        from appointments a
-        where branch_id = ${branchId} and status in ('pending', 'confirmed') and end_at > ${db.now}
-          and ${matchStartDates(firstDate, lastDate)}
-          and (${matchOptional(sql`therapist_id`, therapistId)} or (needs_handover and any_therapist))) booking`),
+        ${selectOpenBookings} and ${isOwnBooking}
+        union all
+        ${selectOpenBookings} and not ${isOwnBooking} and needs_handover and any_therapist) booking`),
   ]);
   return bookings
     .filter((booking) => booking.needsHandover || !canOwnTherapistServe(calendar, booking))

@@ -1,20 +1,43 @@
 import type { ParsedInput } from '@/contract/routes';
 import type { Appointment } from '@/contract/routes/appointments';
+import type { Service } from '@/contract/routes/catalog';
 import { applyDiscount } from '@/contract/rules/money';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
-import { getItem } from '../catalog/items';
+import { selectDiscountPct } from '../catalog/pricing';
 import { claimCourseSession } from '../courses/visits';
 import { linkCustomerToBranch } from '../people/branch-customers';
 import { lockActiveUser } from '../people/users';
-import { claimSlot } from './claim-slot';
+import { type ClaimedSlot, claimSlot, type SlotRequest } from './claim-slot';
 import { recordAppointmentEvent } from './events';
 import { SELECT_APPOINTMENTS } from './queries';
 
 async function getServicePrice(tx: Transaction, serviceId: string, branchId: string): Promise<number> {
-  const service = await getItem(tx, 'service', serviceId, branchId);
-  return applyDiscount(service.priceVnd, service.discountPct);
+  const { priceVnd, discountPct } = await tx.queryRow<Pick<Service, 'priceVnd' | 'discountPct'>>(sql`
+    select price_vnd, ${selectDiscountPct(sql`s.id`, branchId, tx.now)} as discount_pct
+    from services s where s.id = ${serviceId}`);
+  return applyDiscount(priceVnd, discountPct);
+}
+
+/** Locks the customer, then claims the slot and prices it. */
+async function claimVisit(
+  tx: Transaction,
+  request: SlotRequest,
+): Promise<ClaimedSlot & { priceVnd: number }> {
+  const { customerId, branchId, serviceId, courseId } = request;
+  if (courseId) {
+    // In sequence, so that the course's refusal comes before the slot's.
+    await lockActiveUser(tx, customerId);
+    const priceVnd = await claimCourseSession(tx, courseId, request);
+    return { ...(await claimSlot(tx, request)), priceVnd };
+  }
+  const [, priceVnd, slot] = await Promise.all([
+    lockActiveUser(tx, customerId),
+    getServicePrice(tx, serviceId, branchId),
+    claimSlot(tx, request),
+  ]);
+  return { ...slot, priceVnd };
 }
 
 export async function bookAppointment(
@@ -26,14 +49,7 @@ export async function bookAppointment(
   if (customerId !== scope.userId) scope.requireBranch(branchId);
   const booker = input.customerId && scope.hasBranch(branchId) ? 'desk' : 'customer';
 
-  const [, catalogPriceVnd] = await Promise.all([
-    lockActiveUser(tx, customerId),
-    getServicePrice(tx, serviceId, branchId),
-  ]);
-  const priceVnd = courseId
-    ? await claimCourseSession(tx, courseId, { ...input, customerId })
-    : catalogPriceVnd;
-  const slot = await claimSlot(tx, { ...input, customerId, booker });
+  const { priceVnd, ...slot } = await claimVisit(tx, { ...input, customerId, booker });
 
   const insertAppointment = sql`
     insert into appointments (customer_id, branch_id, service_id, therapist_id, any_therapist,

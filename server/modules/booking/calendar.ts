@@ -137,8 +137,10 @@ export function isBookable(calendar: ServiceCalendar): boolean {
 
 /** Serialises the bookings of each branch-day. Dates are locked in order, so two moves cannot deadlock. */
 export function lockBranchDays(tx: Transaction, branchId: string, dates: string[]): void {
-  tx.acquireLock(`calendar:${branchId}`, 'shared');
-  for (const date of [...new Set(dates)].sort()) tx.acquireLock(`calendar:${branchId}:${date}`);
+  const dayLocks = [...new Set(dates)]
+    .sort()
+    .map((date) => ({ key: `calendar:${branchId}:${date}`, mode: 'exclusive' }) as const);
+  tx.acquireLocks([{ key: `calendar:${branchId}`, mode: 'shared' }, ...dayLocks]);
 }
 
 /** Waits for the branch's bookings in flight and holds back new ones, while working time is taken away. */

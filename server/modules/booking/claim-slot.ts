@@ -13,18 +13,19 @@ import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import { isBookable, loadCalendar, lockBranchDays } from './calendar';
 
-interface SlotRequest {
+export interface SlotRequest {
   customerId: string;
   branchId: string;
   serviceId: string;
   /** Null or omitted for any therapist. */
   therapistId?: string | null;
   startAt: string;
+  courseId?: string | null;
   booker: Booker;
   moving?: Appointment;
 }
 
-interface ClaimedSlot {
+export interface ClaimedSlot {
   therapistId: string;
   startAt: Date;
   endAt: Date;

@@ -32,7 +32,7 @@ function listNotifications(change: AppointmentChange, now: Date): NewNotificatio
       refId: appointment.id,
       texts: describeAppointment(type, appointment),
       smsUserIds: shouldSendSms(change, now) ? [appointment.customerId] : undefined,
-      keepsUnsentSms: type === 'confirmed',
+      keepsUnsentSms: type === 'pending' || type === 'confirmed',
     });
   }
   if (previous && previous.therapistId !== appointment.therapistId) {

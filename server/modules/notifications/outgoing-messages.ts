@@ -81,6 +81,8 @@ export const deliverMessageJob: Job<{ id: string }> = {
   },
 };
 
+const RETURNING_JOB_PAYLOAD = sql`returning json_build_object('id', id) as payload`;
+
 /** Stores each message once for each of its `userIds` whose settings allow its kind and `channel`. */
 export function queueMessages(tx: Transaction, channel: Channel, messages: readonly NewMessage[]): void {
   if (messages.length === 0) return;
@@ -93,7 +95,7 @@ export function queueMessages(tx: Transaction, channel: Channel, messages: reado
     ${fromMessageRecipients(messages)}
     where ${addressColumn} is not null`;
   if (status === 'deferred') tx.send(insertMessages);
-  else enqueueJobs(tx, deliverMessageJob, sql`${insertMessages} returning id`);
+  else enqueueJobs(tx, deliverMessageJob, sql`${insertMessages} ${RETURNING_JOB_PAYLOAD}`);
 }
 
 export async function queueDeferredMessages(database: Database): Promise<void> {
@@ -102,7 +104,7 @@ export async function queueDeferredMessages(database: Database): Promise<void> {
     enqueueJobs(
       tx,
       deliverMessageJob,
-      sql`update outgoing_messages set status = 'queued' where status = 'deferred' returning id`,
+      sql`update outgoing_messages set status = 'queued' where status = 'deferred' ${RETURNING_JOB_PAYLOAD}`,
     );
   });
 }

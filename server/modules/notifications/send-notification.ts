@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@/contract/routes/notifications';
 import type { Transaction } from '@/server/db/database';
-import { type Sql, sql } from '@/server/db/sql';
+import { empty, type Sql, sql } from '@/server/db/sql';
 import { type NotificationTexts, queueMessages } from './outgoing-messages';
 import { fromMessageRecipients } from './recipients';
 
@@ -17,29 +17,31 @@ export interface NewNotification {
   texts: NotificationTexts;
   /** Those of `userIds` who also get `texts` by SMS, outside the quiet hours. */
   smsUserIds?: readonly string[];
-  /** A notification supersedes its readers' unsent SMS about `refId`. True when that SMS is still accurate. */
+  /** A notification supersedes its readers' unsent SMS about `refId`. True when it outdates none. */
   keepsUnsentSms?: boolean;
   /** Also sends an e-mail, with `title` as its subject, to the readers who have a confirmed address. */
   emailTexts?: NotificationTexts;
 }
 
-function deleteSupersededSms(notifications: readonly NewNotification[]): Sql {
+/** A WITH clause that deletes the unsent SMS which `notifications` supersede, if there can be any. */
+function buildSupersedingClause(notifications: readonly NewNotification[]): Sql {
   const keys = notifications
     .filter(({ refId, keepsUnsentSms }) => refId && !keepsUnsentSms)
     .flatMap(({ userIds, refId }) => userIds.map((userId) => ({ userId, refId })));
+  if (keys.length === 0) return empty;
   const userIds = keys.map((key) => key.userId);
   // The first condition repeats part of the last, so that the index applies however long the queue is.
-  return sql`
+  return sql`with superseded as (
     delete from outgoing_messages
     where user_id = any(${userIds}) and channel = 'sms'
-      and (user_id, ref_id) in (select * from unnest(${userIds}::uuid[], ${keys.map((key) => key.refId)}::uuid[]))`;
+      and (user_id, ref_id) in (select * from unnest(${userIds}::uuid[], ${keys.map((key) => key.refId)}::uuid[])))`;
 }
 
 /** Notifies the users whose settings allow each `kind`. Each channel takes one statement for the whole list. */
 export function sendNotifications(tx: Transaction, notifications: readonly NewNotification[]): void {
   if (notifications.every(({ userIds }) => userIds.length === 0)) return;
   tx.send(sql`
-    with superseded as (${deleteSupersededSms(notifications)})
+    ${buildSupersedingClause(notifications)}
     insert into notifications (user_id, kind, ref_id, branch_id, subject_user_id, texts, created_at)
     select recipient.id, kind, "refId", "branchId", "subjectUserId", texts, ${tx.now}
     ${fromMessageRecipients(notifications)}`);

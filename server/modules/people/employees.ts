@@ -62,10 +62,13 @@ export async function hireEmployee(
   const { id: userId } = await findOrCreateUser(tx, { phone, name });
   await grantRole(tx, { userId, role: 'employee', branchId }, scope.userId);
   archiveEndedEmployment(tx, userId);
-  const writtenCount = await tx.execute(sql`
-    insert into employees ${toInsertValues({ userId, ...employment })}
-    on conflict (user_id) do update set ${toAssignments(employment)}, end_date = null
-    where employees.end_date is not null`);
+  const [writtenCount, employee] = await Promise.all([
+    tx.execute(sql`
+      insert into employees ${toInsertValues({ userId, ...employment })}
+      on conflict (user_id) do update set ${toAssignments(employment)}, end_date = null
+      where employees.end_date is not null`),
+    getEmployee(tx, scope, userId),
+  ]);
   if (writtenCount === 0) throw new ApiError('already_employed');
 
   recordAudit(tx, {
@@ -76,7 +79,7 @@ export async function hireEmployee(
     after: employment.baseSalaryVnd,
   });
   markEmployeeStale(tx, userId, branchId);
-  return getEmployee(tx, scope, userId);
+  return employee;
 }
 
 /** `previous` comes from `lockEmployee`. A new `branchId` also moves the employee role. */

@@ -26,14 +26,15 @@ async function saveStatement(
   figures: StatementFigures,
 ): Promise<string> {
   const fields = { ...figures, lines: JSON.stringify(figures.lines), status: 'closed', closedAt: tx.now };
-  const { id } = await tx.queryRow<{ id: string }>(sql`
-    insert into statements ${toInsertValues({ ...period, ...fields })}
-    on conflict (branch_id, month) do update set ${toAssignments(fields)}
-    returning id`);
-
-  const shares = await tx.queryRows<{ investorId: string; percent: number }>(
-    sql`select investor_id, percent from investor_shares where branch_id = ${period.branchId} and percent > 0`,
-  );
+  const [{ id }, shares] = await Promise.all([
+    tx.queryRow<{ id: string }>(sql`
+      insert into statements ${toInsertValues({ ...period, ...fields })}
+      on conflict (branch_id, month) do update set ${toAssignments(fields)}
+      returning id`),
+    tx.queryRows<{ investorId: string; percent: number }>(
+      sql`select investor_id, percent from investor_shares where branch_id = ${period.branchId} and percent > 0`,
+    ),
+  ]);
   for (const share of shares) {
     const amountVnd = applyPercent(figures.profitVnd, share.percent);
     tx.send(sql`insert into statement_shares ${toInsertValues({ ...share, statementId: id, amountVnd })}`);
@@ -44,26 +45,32 @@ async function saveStatement(
 /** Audits the statement's new status, tells the branch's other owners and refreshes open screens. */
 async function recordStatusChange(
   tx: Transaction,
-  statement: Statement,
-  byUserId: string,
+  scope: Scope,
+  { id: refId, branchId }: Pick<Statement, 'id' | 'branchId'>,
   note?: string,
-): Promise<void> {
-  const { id: refId, branchId, month, status } = statement;
-  const action = status === 'closed' ? 'month_closed' : 'month_reopened';
-  recordAudit(tx, { action, byUserId, branchId, refId, after: month, note });
-  const ownerIds = await listBranchUserIds(tx, branchId, ['partner', 'investor']);
+): Promise<Statement> {
+  const byUserId = scope.userId;
+  const [statement, ownerIds] = await Promise.all([
+    getStatement(tx, scope, refId),
+    listBranchUserIds(tx, branchId, ['partner', 'investor']),
+  ]);
+  const action = statement.status === 'closed' ? 'month_closed' : 'month_reopened';
+  recordAudit(tx, { action, byUserId, branchId, refId, after: statement.month, note });
   const userIds = ownerIds.filter((userId) => userId !== byUserId);
   sendNotification(tx, { userIds, kind: 'statement', refId, texts: describeStatement(statement) });
   tx.markStale(['statements'], { branchId });
+  return statement;
 }
 
 /** Open checklist items do not prevent the close: what they post later falls in the current month. */
 export async function closeMonth(tx: Transaction, scope: Scope, period: BranchMonth): Promise<Statement> {
   const { branchId, month } = period;
   scope.requireBranch(branchId);
-  await getBranch(tx, branchId);
+  const [, { isClosed }] = await Promise.all([
+    getBranch(tx, branchId),
+    lockMonth(tx, branchId, month, 'exclusive'),
+  ]);
   if (month > getLatestClosableMonth(tx.now)) throw new ApiError('month_not_ended');
-  const { isClosed } = await lockMonth(tx, branchId, month, 'exclusive');
   if (isClosed) throw new ApiError('month_closed', { month });
 
   const figures = await calculateMonthFigures(tx, period);
@@ -83,9 +90,7 @@ export async function closeMonth(tx: Transaction, scope: Scope, period: BranchMo
   }
   setMonthClosed(tx, period, true);
 
-  const statement = await getStatement(tx, scope, id);
-  await recordStatusChange(tx, statement, scope.userId);
-  return statement;
+  return recordStatusChange(tx, scope, { id, branchId });
 }
 
 export async function reopenMonth(
@@ -102,7 +107,5 @@ export async function reopenMonth(
   tx.send(sql`update statements set status = 'reopened', reopen_reason = ${reason} where id = ${id}`);
   tx.send(sql`delete from statement_shares where statement_id = ${id}`);
 
-  const statement = await getStatement(tx, scope, id);
-  await recordStatusChange(tx, statement, scope.userId, reason);
-  return statement;
+  return recordStatusChange(tx, scope, current, reason);
 }
