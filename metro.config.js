@@ -1,17 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-const config = getDefaultConfig(__dirname);
-// The web app serves the QR reader's WebAssembly itself.
-config.resolver.assetExts.push('wasm');
-// Evaluates each module at its first use instead of at launch.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-// NativeWind's default rem of 14 would draw everything an eighth smaller on a phone than in a browser.
-module.exports = withNativeWind(config, {
-  input: './global.css',
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = require('./metro.base.config')(__dirname);

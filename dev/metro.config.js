@@ -1,16 +1,1 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.join(__dirname, '..')];
-config.resolver.assetExts.push('wasm');
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-module.exports = withNativeWind(config, {
-  input: '../global.css',
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = require('../metro.base.config')(__dirname);

@@ -39,9 +39,9 @@ describe('the inbox', () => {
   test('takes one statement to write', async () => {
     const text = { title: 'Title', body: 'Body' };
     await server.database.runTransaction(async (tx) => {
-      const runQuery = vi.spyOn(tx, 'runQuery');
-      await sendNotification(tx, { userIds: [user.id], kind: 'order', texts: { vi: text, en: text } });
-      expect(runQuery).toHaveBeenCalledOnce();
+      const runStatement = vi.spyOn(tx, 'runStatement');
+      sendNotification(tx, { userIds: [user.id], kind: 'order', texts: { vi: text, en: text } });
+      expect(runStatement).toHaveBeenCalledOnce();
     });
   });
 

@@ -8,6 +8,7 @@ const insertHoliday = sql`insert into holidays (date, name) values ('2027-09-02'
 
 test.each([
   ['as the last step', async () => {}],
+  ['before a refusal', () => Promise.reject(new Error('refused'))],
   ['before a query', (tx) => tx.queryRow(sql`select 1`)],
 ])('a sent statement that fails %s rolls back with its own error', async (_description, runNextStep) => {
   const transaction = server.database.runTransaction((tx) => {
@@ -17,4 +18,13 @@ test.each([
   });
   await expect(transaction).rejects.toThrow('duplicate key');
   expect(await server.database.getReader().queryRows(sql`select 1 from holidays`)).toEqual([]);
+});
+
+test('a failed query keeps its own error when a statement was sent behind it', async () => {
+  const transaction = server.database.runTransaction((tx) => {
+    const division = tx.queryRow(sql`select 1 / 0`);
+    tx.send(insertHoliday);
+    return division;
+  });
+  await expect(transaction).rejects.toThrow('division by zero');
 });

@@ -44,6 +44,20 @@ describe('a full day', () => {
     ]);
   });
 
+  test('offers later days when the next one is full too', async () => {
+    await fillDay(spa, '2027-03-03');
+    const { nextStartTimes } = await spa.customer.call('getSlotAlternatives', fullDay);
+    expect(formatDateTime(nextStartTimes[0])).toBe('09:00, 04/03/2027');
+  });
+
+  test('offers a branch whose name follows three with no free time', async () => {
+    const { city } = spa.branch;
+    for (const name of ['A', 'B', 'C']) await createStaffedBranch(server, { city, name, therapistCount: 0 });
+    await createStaffedBranch(server, { city, name: 'D' });
+    const { otherBranches } = await spa.customer.call('getSlotAlternatives', fullDay);
+    expect(otherBranches.map((branch) => branch.name)).toEqual(['D']);
+  });
+
   test("offers the city's branches that have a free time that day", async () => {
     const freeSpa = await createStaffedBranch(server, { city: spa.branch.city });
     await fillDay(await createStaffedBranch(server, { city: spa.branch.city }));

@@ -32,12 +32,13 @@ async function waitForJobResults(pool) {
 
 /** The real server on a database of its own. Jobs and sweeps run only when the test asks. */
 export async function startTestServer({
+  databaseUrl = undefined,
   environment = {},
   adapters = {},
   webAppDirectory = undefined,
   logger = createLogger('error', process.stderr),
 } = {}) {
-  const testDatabase = await createTestDatabase();
+  const testDatabase = databaseUrl ? { url: databaseUrl, drop: () => {} } : await createTestDatabase();
   const settings = parseSettings(serverSettingsSchema, {
     DATABASE_URL: testDatabase.url,
     AUTH_SECRET: randomBytes(16).toString('hex'),
