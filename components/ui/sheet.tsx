@@ -12,6 +12,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useSheetContainer } from '@/hooks/useSheetContainer';
 import { IconButton } from './button';
 import { DiscardChangesDialog } from './confirm-dialog';
 import { Text } from './text';
@@ -74,6 +75,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const modalRef = useRef<BottomSheetModal>(null);
+  const containerComponent = useSheetContainer(modalRef);
   const discardDialog = useDisclosure();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -122,6 +124,7 @@ export function Sheet({
         topInset={insets.top}
         style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
         backdropComponent={hasUnsavedChanges ? BlockingBackdrop : ClosingBackdrop}
+        containerComponent={containerComponent}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         accessible={false}
