@@ -32,12 +32,16 @@ export function toInsertValues(fields: object): Sql {
 
 /** An INSERT whose text does not depend on the number of `rows`. A field that no row defines takes the column default. */
 export function insertRows(table: Sql, rows: readonly object[]): Sql {
-  const entries = rows.map(getDefinedEntries);
-  const fields = new Set(entries.flat().map(([field]) => field));
+  const fields = new Set<string>();
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const [field, value] of getDefinedEntries(row)) {
+      fields.add(field);
+      record[getColumnName(field)] = value;
+    }
+    return record;
+  });
   const columns = join([...fields].map(toColumn));
-  const records = entries.map((row) =>
-    Object.fromEntries(row.map(([field, value]) => [getColumnName(field), value])),
-  );
   return sql`
     insert into ${table} (${columns})
     select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`;

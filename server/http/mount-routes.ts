@@ -1,4 +1,4 @@
-import type { Express, Request, Response } from 'express';
+import { type Express, type Request, type Response, Router } from 'express';
 import { ApiError, createFieldError } from '@/contract/api-error';
 import type { Route } from '@/contract/route';
 import { type RouteName, routes } from '@/contract/routes';
@@ -28,6 +28,11 @@ function sendOutput(route: Route, response: Response, output: unknown): void {
   if (fileName) response.attachment(fileName);
   if (cacheControl) response.set('Cache-Control', cacheControl);
   response.type(contentType).send(bytes);
+}
+
+/** The first segment of `path`, in lower case as Express matches it. */
+function getResourceName(path: string): string | undefined {
+  return path.split('/', 2)[1]?.toLowerCase();
 }
 
 export function mountRoutes(app: Express, services: Services): void {
@@ -86,10 +91,21 @@ export function mountRoutes(app: Express, services: Services): void {
     });
   }
 
+  // A router tries its routes one by one, so each resource has its own.
+  const routers = new Map<string | undefined, Router>();
+  app.use((request, response, next) => {
+    const router = routers.get(getResourceName(request.path));
+    if (router) router(request, response, next);
+    else next();
+  });
+
   for (const [name, route] of Object.entries<Route>(routes)) {
+    const resourceName = getResourceName(route.path);
+    const router = routers.get(resourceName) ?? Router();
+    routers.set(resourceName, router);
     const handler = handlers[name as RouteName] as UntypedHandler;
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
-    app[method](route.path, async (request, response) => {
+    router[method](route.path, async (request, response) => {
       const startedAt = performance.now();
       response.setHeader('Cache-Control', 'no-store');
       try {

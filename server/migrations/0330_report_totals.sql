@@ -60,6 +60,7 @@ begin atomic
   select metric, a.branch_id, date, item_id, 1::bigint, amount_vnd::numeric
   from (values
     ('booked_appointments', a.status <> 'cancelled', local_date(a.start_at), null, 0),
+    ('unfinished_appointments', a.status in ('pending', 'confirmed', 'in_service'), local_date(a.start_at), null, 0),
     ('completed_appointments', a.status = 'completed', local_date(a.start_at), null, 0),
     ('service_sales', a.status = 'completed', first_of_month(local_date(a.start_at)), a.service_id, a.price_vnd),
     ('therapist_sales', a.status = 'completed', first_of_month(local_date(a.start_at)), a.therapist_id, a.price_vnd)

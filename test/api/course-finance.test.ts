@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { toInstant } from '@/contract/rules/time';
 import { lockCourse } from '@/server/modules/courses/queries';
 import { importCourses, refundUnusedSessions } from '@/server/modules/courses/sales';
-import { getInterBranchBalance } from '@/server/modules/courses/totals';
+import { selectInterBranchBalance } from '@/server/modules/courses/totals';
 import { createStaffedBranch } from '@/test/support/branch';
 import { createCourse } from '@/test/support/courses';
 import { setUpServer } from '@/test/support/suite-server';
@@ -60,7 +60,7 @@ test('the selling branch owes another branch for the visit that it served', asyn
   const otherSpa = await createStaffedBranch(server);
   await otherSpa.completeVisit(spa.customer, { courseId, serviceId: spa.service.id });
   const getBalance = ({ branchId }) =>
-    getInterBranchBalance(server.database.getReader(), branchId, '2027-03');
+    server.database.getReader().queryRow(selectInterBranchBalance(branchId, '2027-03'));
   expect(await getBalance(spa)).toEqual({ receivableVnd: 0, payableVnd: 333_333 });
   expect(await getBalance(otherSpa)).toEqual({ receivableVnd: 333_333, payableVnd: 0 });
 });

@@ -39,7 +39,7 @@ test('a migration survives a deadlock with a request', async () => {
   const databaseUrl = await restoreReleaseDatabase();
   const request = new pg.Client(databaseUrl);
   await request.connect();
-  await request.query('begin; update leave_requests set reason = reason');
+  await request.query('begin; update stock_levels set reserved = reserved');
 
   const serverStart = startTestServer({ databaseUrl });
   onTestFinished(async () => (await serverStart).stop());

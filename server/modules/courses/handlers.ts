@@ -7,7 +7,7 @@ import type { Handlers } from '@/server/http/handler';
 import { getHolderScope } from '../finance/report-scope';
 import { matchFigureBranch } from '../report-totals/queries';
 import { getCourse, lockCourse, selectCourses } from './queries';
-import { getCourseTotals } from './totals';
+import { selectCourseTotals } from './totals';
 import { extendCourse } from './validity';
 import { assertCourseVisible } from './visibility';
 
@@ -63,5 +63,7 @@ export const soldCourseHandlers: Handlers<typeof soldCourseRoutes> = {
   },
 
   getCourseTotals: ({ db, scope, input }) =>
-    getCourseTotals(db, matchFigureBranch(getHolderScope(scope, input), input.branchId), input.month),
+    db.queryRow(
+      selectCourseTotals(matchFigureBranch(getHolderScope(scope, input), input.branchId), input.month),
+    ),
 };

@@ -1,14 +1,12 @@
-import type { CourseTotals } from '@/contract/routes/courses';
 import { getMonthBounds } from '@/contract/rules/time';
-import type { Db } from '@/server/db/database';
 import { type Sql, sql } from '@/server/db/sql';
 
-/** One month of the courses sold by the branches that `branchCondition` admits, a condition on `report_figures`. */
-export function getCourseTotals(db: Db, branchCondition: Sql, month: string): Promise<CourseTotals> {
+/** Selects a month's `CourseTotals` for the selling branches that `branchCondition` admits in `report_figures`. */
+export function selectCourseTotals(branchCondition: Sql, month: string): Sql {
   const firstDate = `${month}-01`;
   const sumMonth = (column: Sql, metrics: Sql): Sql =>
     sql`coalesce(sum(${column}) filter (where date = ${firstDate} and metric in (${metrics})), 0)`;
-  return db.queryRow(sql`
+  return sql`
     select
       ${sumMonth(sql`quantity`, sql`'courses_sold'`)} as sold_count,
       ${sumMonth(sql`amount_vnd`, sql`'courses_sold'`)} as sold_vnd,
@@ -20,24 +18,20 @@ export function getCourseTotals(db: Db, branchCondition: Sql, month: string): Pr
       coalesce(sum(amount_vnd), 0) as owed_vnd
     from report_figures
     where ${branchCondition} and date <= ${firstDate} and metric in (
-      'courses_sold', 'courses_imported', 'courses_used', 'courses_refunded', 'courses_expired', 'courses_reinstated')`);
+      'courses_sold', 'courses_imported', 'courses_used', 'courses_refunded', 'courses_expired', 'courses_reinstated')`;
 }
 
 /**
- * A month's course visits served away from the selling branch. The branch is owed `receivableVnd` for serving
- * other branches' courses, and owes `payableVnd` for its own served elsewhere. Over the chain the two are equal.
+ * A month's course visits served away from the selling branch. The branch is owed `receivable_vnd` for serving
+ * other branches' courses, and owes `payable_vnd` for its own served elsewhere. Over the chain the two are equal.
  */
-export function getInterBranchBalance(
-  db: Db,
-  branchId: string,
-  month: string,
-): Promise<{ receivableVnd: number; payableVnd: number }> {
+export function selectInterBranchBalance(branchId: string, month: string): Sql {
   const { firstDate, lastDate } = getMonthBounds(month);
-  return db.queryRow(sql`
+  return sql`
     select
       coalesce(-sum(amount_vnd) filter (where serving_branch_id = ${branchId}), 0) as receivable_vnd,
       coalesce(-sum(amount_vnd) filter (where branch_id = ${branchId}), 0) as payable_vnd
     from course_entries
     where serving_branch_id <> branch_id and (serving_branch_id = ${branchId} or branch_id = ${branchId})
-      and date between ${firstDate} and ${lastDate}`);
+      and date between ${firstDate} and ${lastDate}`;
 }

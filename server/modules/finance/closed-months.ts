@@ -7,10 +7,16 @@ export function lockMonth(
   branchId: string,
   month: string,
   mode: 'shared' | 'exclusive',
-): Promise<{ isClosed: boolean }> {
+): void {
   tx.acquireLock(`finance-month:${branchId}:${month}`, mode);
-  return tx.queryRow(sql`
-    select exists (select 1 from closed_months where branch_id = ${branchId} and month = ${month}) as is_closed`);
+}
+
+/** The caller holds the month's lock. */
+export async function isMonthClosed(tx: Transaction, branchId: string, month: string): Promise<boolean> {
+  const closedMonth = await tx.findRow(
+    sql`select from closed_months where branch_id = ${branchId} and month = ${month}`,
+  );
+  return closedMonth !== undefined;
 }
 
 /** The caller holds the month's exclusive lock. */

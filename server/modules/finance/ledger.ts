@@ -3,7 +3,7 @@ import { sumBy } from '@/contract/rules/money';
 import { toLocalDate, toLocalMonth } from '@/contract/rules/time';
 import type { Transaction } from '@/server/db/database';
 import { insertRows, sql } from '@/server/db/sql';
-import { lockMonth } from './closed-months';
+import { isMonthClosed, lockMonth } from './closed-months';
 
 /** What the entries of one event share. */
 interface Posting {
@@ -32,7 +32,8 @@ async function resolvePostingDate(tx: Transaction, branchId: string, date?: stri
   const month = date.slice(0, 7);
   // Only a month that has ended can be closed.
   if (month >= toLocalMonth(tx.now)) return date;
-  return (await lockMonth(tx, branchId, month, 'shared')).isClosed ? today : date;
+  lockMonth(tx, branchId, month, 'shared');
+  return (await isMonthClosed(tx, branchId, month)) ? today : date;
 }
 
 /** The one writer of the finance ledger and its monthly totals. Returns the id of each line's entry. */

@@ -5,7 +5,7 @@ import type { Transaction } from '@/server/db/database';
 import type { Scope } from '@/server/http/scope';
 import { recordAudit } from '../audit/audit-log';
 import { getBranch } from '../catalog/branches';
-import { lockMonth } from './closed-months';
+import { isMonthClosed, lockMonth } from './closed-months';
 import { postFinanceEntry } from './ledger';
 import { getFinanceEntry } from './queries';
 
@@ -17,8 +17,8 @@ export async function createManualEntry(
 ): Promise<string> {
   const { id: branchId } = await getBranch(tx, entry.branchId);
   const month = entry.date.slice(0, 7);
-  const { isClosed } = await lockMonth(tx, branchId, month, 'shared');
-  if (isClosed) throw new ApiError('month_closed', { month });
+  lockMonth(tx, branchId, month, 'shared');
+  if (await isMonthClosed(tx, branchId, month)) throw new ApiError('month_closed', { month });
 
   const note = entry.note || null;
   const id = await postFinanceEntry(tx, { ...entry, note, byUserId });

@@ -1,4 +1,3 @@
-import type { NotificationKind } from '@/contract/routes/notifications';
 import { isInQuietHours } from '@/contract/rules/quiet-hours';
 import { addMinutes, DAY_MINUTES } from '@/contract/rules/time';
 import { idInputSchema, type Language } from '@/contract/schemas';
@@ -6,7 +5,7 @@ import type { Database, Db, Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import { enqueueJobs, type Job } from '@/server/jobs/job';
 import type { Services } from '@/server/services';
-import { fromMessageRecipients, type Recipient, selectRecipients } from './recipients';
+import { fromMessageRecipients, type Message, type Recipient, selectRecipients } from './recipients';
 
 /** A message that is still unsent after its time to live is dropped. */
 const CHANNELS = {
@@ -19,22 +18,8 @@ const EMAIL_FOOTERS: Record<Language, string> = {
   en: 'Senlam\nTo stop these e-mails, open Profile > Notification settings in the app.',
 };
 
-export type NotificationTexts = Record<Language, { title: string; body: string }>;
-
 type Channel = keyof typeof CHANNELS;
-
-interface MessageContent {
-  kind: NotificationKind;
-  texts: NotificationTexts;
-}
-
-interface NewMessage extends MessageContent {
-  userIds: readonly string[];
-  refId?: string;
-  subjectUserId?: string;
-}
-
-type OutgoingMessage = MessageContent & { userId: string; channel: Channel };
+type OutgoingMessage = Pick<Message, 'kind' | 'texts'> & { userId: string; channel: Channel };
 
 /** The `sending` status commits before the gateway is called, so a job that reruns after a crash sends nothing. */
 async function claimMessage(db: Db, id: string): Promise<OutgoingMessage | undefined> {
@@ -84,7 +69,7 @@ export const deliverMessageJob: Job<{ id: string }> = {
 const RETURNING_JOB_PAYLOAD = sql`returning json_build_object('id', id) as payload`;
 
 /** Stores each message once for each of its `userIds` whose settings allow its kind and `channel`. */
-export function queueMessages(tx: Transaction, channel: Channel, messages: readonly NewMessage[]): void {
+export function queueMessages(tx: Transaction, channel: Channel, messages: readonly Message[]): void {
   if (messages.length === 0) return;
   const { addressColumn, timeToLiveMinutes } = CHANNELS[channel];
   const status = channel === 'sms' && isInQuietHours(tx.now) ? 'deferred' : 'queued';

@@ -1,5 +1,8 @@
+import type { NotificationKind } from '@/contract/routes/notifications';
 import type { Language } from '@/contract/schemas';
 import { type Sql, sql } from '@/server/db/sql';
+
+export type NotificationTexts = Record<Language, { title: string; body: string }>;
 
 export interface Recipient {
   id: string;
@@ -20,8 +23,19 @@ export function selectRecipients(userIds: Sql, kind: Sql): Sql {
       else ${kind} <> all(coalesce(s.muted_kinds, '{}')) end`;
 }
 
+export interface Message {
+  userIds: readonly string[];
+  kind: NotificationKind;
+  refId?: string;
+  /** The branch to open the record in, where `refId` does not imply one. */
+  branchId?: string;
+  /** Required when `texts` names someone other than the reader, so that account deletion finds it. */
+  subjectUserId?: string;
+  texts: NotificationTexts;
+}
+
 /** A FROM clause with a row for each of `messages` (alias `message`) and each of its recipients (alias `recipient`). */
-export function fromMessageRecipients(messages: readonly { userIds: readonly string[] }[]): Sql {
+export function fromMessageRecipients(messages: readonly Message[]): Sql {
   // OFFSET keeps the subquery a lookup by id; PostgreSQL would otherwise join whole tables for 1,000 estimated rows.
   return sql`
     from json_to_recordset(${JSON.stringify(messages)}) as message (

@@ -1,20 +1,11 @@
-import type { NotificationKind } from '@/contract/routes/notifications';
 import type { Transaction } from '@/server/db/database';
 import { empty, type Sql, sql } from '@/server/db/sql';
-import { type NotificationTexts, queueMessages } from './outgoing-messages';
-import { fromMessageRecipients } from './recipients';
+import { queueMessages } from './outgoing-messages';
+import { fromMessageRecipients, type Message, type NotificationTexts } from './recipients';
 
 export type { NotificationTexts };
 
-export interface NewNotification {
-  userIds: readonly string[];
-  kind: NotificationKind;
-  refId?: string;
-  /** The branch to open the record in, where `refId` does not imply one. */
-  branchId?: string;
-  /** Required when `texts` names someone other than the reader, so that account deletion finds it. */
-  subjectUserId?: string;
-  texts: NotificationTexts;
+export interface NewNotification extends Message {
   /** Those of `userIds` who also get `texts` by SMS, outside the quiet hours. */
   smsUserIds?: readonly string[];
   /** A notification supersedes its readers' unsent SMS about `refId`. True when it outdates none. */

@@ -45,10 +45,10 @@ export async function refundOrderLines(
 
   const { amountVnd, points } = calculateRefund(order, lines);
   tx.send(sql`
-    update order_lines line set refunded_qty = line.refunded_qty + requested.qty
-    from ${toRequestedLinesTable(lines)}
-    where line.order_id = ${orderId} and line.product_id = requested.product_id`);
-  tx.send(sql`
+    with refunded_line as (
+      update order_lines line set refunded_qty = line.refunded_qty + requested.qty
+      from ${toRequestedLinesTable(lines)}
+      where line.order_id = ${orderId} and line.product_id = requested.product_id)
     update orders set refunded_vnd = refunded_vnd + ${amountVnd}, restored_points = restored_points + ${points}
     where id = ${orderId}`);
 

@@ -18,7 +18,8 @@ export function getMonthChecklist(db: Db, { branchId, month }: BranchMonth): Pro
 
   return db.queryRow(sql`
     select
-      (select count(*) from appointments a where ${isInMonth} and a.status in ('pending', 'confirmed', 'in_service'))
+      (select coalesce(sum(quantity), 0) from report_figures
+        where metric = 'unfinished_appointments' and branch_id = ${branchId} and date between ${firstDate} and ${lastDate})
         as unfinished_appointment_count,
       (select count(*) from unpaid_appointments a where ${isInMonth}) as unpaid_appointment_count,
       ${draftCount} + ${missingPayslipCount} as unpublished_payslip_count,

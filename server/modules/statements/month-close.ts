@@ -9,8 +9,7 @@ import type { Transaction } from '@/server/db/database';
 import { sql, toAssignments, toInsertValues } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
 import { recordAudit } from '../audit/audit-log';
-import { getBranch } from '../catalog/branches';
-import { lockMonth, setMonthClosed } from '../finance/closed-months';
+import { isMonthClosed, lockMonth, setMonthClosed } from '../finance/closed-months';
 import { postFinanceEntry } from '../finance/ledger';
 import { reverseSourceEntries } from '../finance/source-reversal';
 import { sendNotification } from '../notifications/send-notification';
@@ -66,12 +65,9 @@ async function recordStatusChange(
 export async function closeMonth(tx: Transaction, scope: Scope, period: BranchMonth): Promise<Statement> {
   const { branchId, month } = period;
   scope.requireBranch(branchId);
-  const [, { isClosed }] = await Promise.all([
-    getBranch(tx, branchId),
-    lockMonth(tx, branchId, month, 'exclusive'),
-  ]);
   if (month > getLatestClosableMonth(tx.now)) throw new ApiError('month_not_ended');
-  if (isClosed) throw new ApiError('month_closed', { month });
+  lockMonth(tx, branchId, month, 'exclusive');
+  if (await isMonthClosed(tx, branchId, month)) throw new ApiError('month_closed', { month });
 
   const figures = await calculateMonthFigures(tx, period);
   const id = await saveStatement(tx, period, figures);
@@ -104,8 +100,9 @@ export async function reopenMonth(
   // Reopened before the reversal, so that the reversal is dated in the statement's month.
   setMonthClosed(tx, current, false);
   await reverseSourceEntries(tx, id, scope.userId);
-  tx.send(sql`update statements set status = 'reopened', reopen_reason = ${reason} where id = ${id}`);
-  tx.send(sql`delete from statement_shares where statement_id = ${id}`);
+  tx.send(sql`
+    with deleted_share as (delete from statement_shares where statement_id = ${id})
+    update statements set status = 'reopened', reopen_reason = ${reason} where id = ${id}`);
 
   return recordStatusChange(tx, scope, current, reason);
 }

@@ -38,8 +38,10 @@ export function getStatement(db: Db, scope: Scope, id: string): Promise<Statemen
 
 /** Locks the statement's month and returns the statement's current state. */
 export async function lockStatement(tx: Transaction, scope: Scope, id: string): Promise<Statement> {
-  const { branchId, month } = await getStatement(tx, scope, id);
-  await lockMonth(tx, branchId, month, 'exclusive');
+  const { branchId, month } = await tx.queryRow<BranchMonth>(
+    sql`select branch_id, month from statements where id = ${id} and ${scope.matchBranch(sql`branch_id`)}`,
+  );
+  lockMonth(tx, branchId, month, 'exclusive');
   return getStatement(tx, scope, id);
 }
 
