@@ -26,23 +26,29 @@ export function addLocalMonths(instant: Instant, months: number): Date {
   return new Date(toEpochMs(instant) + Date.parse(targetDate) - Date.parse(date));
 }
 
-function toLocalIsoString(instant: Instant): string {
-  return new Date(toEpochMs(instant) + LOCAL_OFFSET_MS).toISOString();
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** `YYYY-MM-DD`, without `toISOString`, which is several times slower. */
+function toUtcDate(epochMs: number): string {
+  const date = new Date(epochMs);
+  return `${date.getUTCFullYear()}-${padTwoDigits(date.getUTCMonth() + 1)}-${padTwoDigits(date.getUTCDate())}`;
 }
 
 /** `YYYY-MM-DD` in Vietnam. */
 export function toLocalDate(instant: Instant): string {
-  return toLocalIsoString(instant).slice(0, 10);
+  return toUtcDate(toEpochMs(instant) + LOCAL_OFFSET_MS);
 }
 
 /** `YYYY-MM` in Vietnam. */
 export function toLocalMonth(instant: Instant): string {
-  return toLocalIsoString(instant).slice(0, 7);
+  return toLocalDate(instant).slice(0, 7);
 }
 
 /** `HH:mm` in Vietnam. */
 export function toLocalTime(instant: Instant): string {
-  return toLocalIsoString(instant).slice(11, 16);
+  return new Date(toEpochMs(instant) + LOCAL_OFFSET_MS).toISOString().slice(11, 16);
 }
 
 export function toMinuteOfDay(time: string): number {
@@ -55,7 +61,7 @@ export function toInstant(date: string, time = '00:00'): Date {
 }
 
 export function addDays(date: string, days: number): string {
-  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+  return toUtcDate(Date.parse(date) + days * DAY_MS);
 }
 
 /** Every date from `firstDate` to `lastDate`, both included. */
