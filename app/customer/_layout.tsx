@@ -6,6 +6,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { CustomerOfflinePreload } from '@/components/shell/OfflinePreload';
 import { RoleTabs } from '@/components/shell/RoleTabs';
+import { Deferred } from '@/components/ui/deferred';
 import type { TabDefinition } from '@/lib/navigation';
 import { ProfileScreen } from '../account/profile';
 import { BookScreen } from './book';
@@ -25,7 +26,9 @@ export function CustomerTabs(): ReactElement {
   return (
     <>
       <RoleTabs tabs={CUSTOMER_TABS} />
-      <CustomerOfflinePreload />
+      <Deferred>
+        <CustomerOfflinePreload />
+      </Deferred>
     </>
   );
 }

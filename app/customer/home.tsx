@@ -9,6 +9,7 @@ import { PointsBalanceButton } from '@/components/points/PointsBalanceButton';
 import { PromotionsSection } from '@/components/promotions/PromotionsSection';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { getShortName } from '@/components/ui/avatar';
+import { Deferred } from '@/components/ui/deferred';
 import { useProfile } from '@/hooks/queries/profile';
 import { useNow } from '@/hooks/useNow';
 import { getDayPart } from '@/lib/day-part';
@@ -28,7 +29,9 @@ export function HomeScreen(): ReactElement {
       <LastVisitSection />
       <WaitlistSection />
       <CoursesSection />
-      <LeadingServicesSection />
+      <Deferred>
+        <LeadingServicesSection />
+      </Deferred>
     </TabScreen>
   );
 }

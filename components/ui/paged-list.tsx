@@ -5,7 +5,7 @@ import { cn } from '@/lib/cn';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 import { getVisibleData, QueryFallback, type QueryState } from './query-view';
 
-const INITIAL_GRID_ROW_COUNT = 3;
+const GRID_ROWS_PER_SCREEN = 3;
 
 interface PagedListProps<Item> {
   /** From `createPagedHook` or `createFullListHook`. */
@@ -92,8 +92,9 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => query.hasNextPage && void query.fetchNextPage?.()}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={isGrid ? INITIAL_GRID_ROW_COUNT : undefined}
-      windowSize={7}
+      initialNumToRender={isGrid ? GRID_ROWS_PER_SCREEN : undefined}
+      maxToRenderPerBatch={isGrid ? GRID_ROWS_PER_SCREEN : undefined}
+      windowSize={5}
       tabIndex={0}
     />
   );
