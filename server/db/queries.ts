@@ -7,6 +7,7 @@ import { typeParsers } from './type-parsers';
 const MAX_PREPARED_STATEMENTS = 1000;
 
 interface RowShape {
+  columnNames: string[];
   fields: string[];
   /** V8 turns an object that gains many computed keys one by one into a slow dictionary; a copy of this stays fast. */
   emptyRow: Record<string, unknown>;
@@ -15,7 +16,7 @@ interface RowShape {
 /** What is reused between runs of one SQL text. */
 interface Statement {
   config: pg.QueryArrayConfig;
-  /** Set by the first result. PostgreSQL does not let the columns of a prepared statement change. */
+  /** Of the latest result. */
   rowShape?: RowShape;
 }
 
@@ -33,11 +34,17 @@ function getStatement(text: string): Statement {
   return statement;
 }
 
-function toRowShape(columns: pg.FieldDef[]): RowShape {
-  const fields = columns.map(({ name }) =>
+/** Reuses `previous` unless the columns differ, as those of `select *` can after another process has migrated. */
+function resolveRowShape(columns: pg.FieldDef[], previous: RowShape | undefined): RowShape {
+  const columnNames = columns.map(({ name }) => name);
+  const isSameName = (name: string, index: number): boolean => name === columnNames[index];
+  if (previous?.columnNames.length === columnNames.length && previous.columnNames.every(isSameName))
+    return previous;
+
+  const fields = columnNames.map((name) =>
     name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase()),
   );
-  return { fields, emptyRow: Object.fromEntries(fields.map((field) => [field, null])) };
+  return { columnNames, fields, emptyRow: Object.fromEntries(fields.map((field) => [field, null])) };
 }
 
 /** Runs prepared statements and returns rows with camelCase fields. */
@@ -63,7 +70,7 @@ export class Db {
   async queryRows<Row>(query: Sql): Promise<Row[]> {
     const statement = getStatement(query.text);
     const result = await this.runStatement(statement, query.values);
-    statement.rowShape ??= toRowShape(result.fields);
+    statement.rowShape = resolveRowShape(result.fields, statement.rowShape);
     const { fields, emptyRow } = statement.rowShape;
     return result.rows.map((values) => {
       const row: Record<string, unknown> = { ...emptyRow };

@@ -28,3 +28,13 @@ test('a failed query keeps its own error when a statement was sent behind it', a
   });
   await expect(transaction).rejects.toThrow('division by zero');
 });
+
+test('a statement whose first use was in a failed transaction runs in the next', async () => {
+  const selectAnswer = sql`select 42 as answer`;
+  const failedTransaction = server.database.runTransaction((tx) => {
+    tx.send(sql`select 1 / 0`);
+    return tx.queryRow(selectAnswer);
+  });
+  await expect(failedTransaction).rejects.toThrow('division by zero');
+  expect(await server.database.runTransaction((tx) => tx.queryRow(selectAnswer))).toEqual({ answer: 42 });
+});
