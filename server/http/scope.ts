@@ -37,11 +37,6 @@ class Scope {
     return this.branchIds === 'all' || this.branchIds.includes(branchId);
   }
 
-  /** Whether a query covers every branch: the caller holds them all and names none. */
-  isChainWide(namedBranchId: string | undefined): boolean {
-    return !namedBranchId && this.branchIds === 'all';
-  }
-
   /** For a branch that the request names: refuses with 403 unless it is the caller's. */
   requireBranch(branchId: string): void {
     if (!this.hasBranch(branchId)) throw new ApiError('forbidden');

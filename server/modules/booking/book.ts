@@ -5,7 +5,7 @@ import { applyDiscount } from '@/contract/rules/money';
 import type { Transaction } from '@/server/db/database';
 import { sql } from '@/server/db/sql';
 import type { Scope } from '@/server/http/scope';
-import { selectDiscountPct } from '../catalog/pricing';
+import { selectItems } from '../catalog/items';
 import { claimCourseSession } from '../courses/visits';
 import { linkCustomerToBranch } from '../people/branch-customers';
 import { lockActiveUser } from '../people/users';
@@ -15,8 +15,8 @@ import { SELECT_APPOINTMENTS } from './queries';
 
 async function getServicePrice(tx: Transaction, serviceId: string, branchId: string): Promise<number> {
   const { priceVnd, discountPct } = await tx.queryRow<Pick<Service, 'priceVnd' | 'discountPct'>>(sql`
-    select price_vnd, ${selectDiscountPct(sql`s.id`, branchId, tx.now)} as discount_pct
-    from services s where s.id = ${serviceId}`);
+    select price_vnd, discount_pct from (${selectItems('service', branchId, tx.now)}) service
+    where id = ${serviceId}`);
   return applyDiscount(priceVnd, discountPct);
 }
 

@@ -8,7 +8,7 @@ import { matchActiveLeave } from './queries';
 
 const HOLIDAYS_LOCK = 'holidays';
 
-type LeavePeriod = DatePeriod & { id: string };
+type ActiveLeave = DatePeriod & { id: string };
 
 /** Returns every holiday's date. The list cannot change until the transaction ends. */
 export async function lockHolidayDates(tx: Transaction): Promise<string[]> {
@@ -18,7 +18,7 @@ export async function lockHolidayDates(tx: Transaction): Promise<string[]> {
 }
 
 /** Holds back new leave requests, and returns the pending and approved ones that overlap `period`. */
-function lockActiveLeave(tx: Transaction, period: DatePeriod): Promise<LeavePeriod[]> {
+function lockActiveLeave(tx: Transaction, period: DatePeriod): Promise<ActiveLeave[]> {
   tx.acquireLock(HOLIDAYS_LOCK);
   return tx.queryRows(
     sql`select id, start_date, end_date from leave_requests l where ${matchActiveLeave(period)}`,
@@ -26,7 +26,7 @@ function lockActiveLeave(tx: Transaction, period: DatePeriod): Promise<LeavePeri
 }
 
 /** Recomputes `working_dates` after a change of holidays. */
-async function recountLeave(tx: Transaction, requests: LeavePeriod[]): Promise<void> {
+async function recountLeave(tx: Transaction, requests: ActiveLeave[]): Promise<void> {
   tx.markStale(['leave'], { allBranches: true });
   if (requests.length === 0) return;
   const holidayDates = await lockHolidayDates(tx);

@@ -17,7 +17,7 @@ export function notifyCustomer(
   texts: NotificationTexts,
   emailTexts?: NotificationTexts,
 ): void {
-  return sendNotification(tx, {
+  sendNotification(tx, {
     userIds: [order.customerId],
     kind: 'order',
     refId: order.id,
